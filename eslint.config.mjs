@@ -25,7 +25,7 @@ export default defineConfig(
       "no-nested-ternary": "error",
       "no-empty": "error",
     },
-    settings: { "import/internal-regex": "^@/" },
+    settings: { "import/internal-regex": "^@(dev|test)?/" },
   },
   {
     files: ["**/*.{ts,tsx}"],

@@ -3,7 +3,10 @@ const NATIVE_PACKAGES =
   "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@sentry|lucide-react-native|standard-navigation"
 
 const sharedConfig = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/apps/mobile/app/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/apps/mobile/app/$1",
+    "^@(dev|test)/(.*)$": "<rootDir>/$1/$2",
+  },
   modulePathIgnorePatterns: ["<rootDir>/.data", "<rootDir>/apps/[^/]+/dist"],
 }
 

@@ -1,0 +1,172 @@
+import { Mutex } from "async-mutex"
+import { createStore } from "zustand/vanilla"
+
+import type { LifecycleState } from "@/services/appLifecycle"
+import type { Services } from "@/services/services"
+import type { Unsubscribe } from "@/services/subscription"
+
+import { runInBackground } from "./backgroundTask"
+import type { DeviceContext } from "./context"
+import { DeferredResults } from "./DeferredResults"
+import { type LaunchStatus, recoverStorage } from "./launch"
+import { openVault, type UnlockedVault } from "./unlockedVault"
+import { throwIfAborted } from "../async/abort"
+import { generateVaultKeys, putSlot, type SlotContent, type VaultKeys } from "../auth/keySlots"
+import { completeOnboarding } from "../auth/onboarding"
+import { checkUnlockPin } from "../auth/pinChecks"
+import { type PinResult, PinThrottle } from "../auth/PinThrottle"
+import { requireSlotList, writeSlotList } from "../auth/slotStorage"
+import { deleteUnreferencedVaults } from "../auth/vaultDirectories"
+import { markPendingWipe } from "../auth/wipe"
+import { loadDeviceSettings } from "../settings/deviceSettings"
+import { getSharedDirectory } from "../storage/temporaryFiles"
+
+export type SessionState =
+  | { status: "starting" | "storageError" | LaunchStatus; vault: null }
+  | { status: "unlocked"; vault: UnlockedVault }
+
+/** The app's state machine, from launch through onboarding or unlock to lock or wipe. */
+export class Session {
+  readonly device: DeviceContext
+  readonly store = createStore<SessionState>(() => ({ status: "starting", vault: null }))
+  /** Changes only after auto-lock has run, so a vault that is due to lock is never uncovered. */
+  readonly lifecycleStore = createStore<LifecycleState>(() => "active")
+  /** Serializes opening, closing and recovery, which share directories. */
+  private readonly mutex = new Mutex()
+  private unsubscribe: Unsubscribe | null = null
+
+  constructor(private readonly services: Services) {
+    this.device = {
+      services,
+      deviceSettings: loadDeviceSettings(services.keyValueStorage),
+      throttle: new PinThrottle(services),
+      deferredResults: new DeferredResults(),
+    }
+  }
+
+  async start(): Promise<void> {
+    this.unsubscribe = this.services.appLifecycle.subscribe((state) =>
+      this.handleLifecycleState(state),
+    )
+    await this.loadStorage()
+  }
+
+  async stop(): Promise<void> {
+    this.unsubscribe?.()
+    this.lockVault()
+    await this.mutex.waitForUnlock()
+  }
+
+  /** Never rejects: a failure leaves storage untouched, in the retryable `storageError` state. */
+  async loadStorage(): Promise<void> {
+    this.store.setState({ status: "starting", vault: null })
+    try {
+      this.device.throttle.refreshLockout()
+      const status = await this.mutex.runExclusive(() => recoverStorage(this.device))
+      this.store.setState({ status, vault: null })
+    } catch (error) {
+      this.services.crashReporter.reportError(error)
+      this.store.setState({ status: "storageError", vault: null })
+    }
+  }
+
+  /** Completes onboarding with an empty vault, or with a restored one from `stageVault`. */
+  async createVault(
+    pin: string,
+    vaultKeys = generateVaultKeys(this.services.sodium),
+  ): Promise<PinResult<UnlockedVault>> {
+    return this.unlockIfAccepted(await completeOnboarding(this.device, pin, vaultKeys))
+  }
+
+  async unlockWithPin(pin: string): Promise<PinResult<UnlockedVault>> {
+    return this.unlockIfAccepted(await checkUnlockPin(this.device, pin))
+  }
+
+  /** Opens a slot that a PIN check or the biometric entry has already produced. */
+  async unlockWithSlot(slot: SlotContent): Promise<UnlockedVault> {
+    const { appLifecycle, crashReporter, display } = this.services
+    return this.mutex.runExclusive(async () => {
+      const { vault: currentVault } = this.store.getState()
+      if (currentVault) return currentVault
+      await display
+        .setCaptureBlocked(true)
+        .catch((error: unknown) => crashReporter.reportError(error))
+      const vault = await openVault(this.device, slot, () => this.lockVault())
+      this.store.setState({ status: "unlocked", vault })
+      runInBackground(vault, vault.files.deleteReleasedFiles())
+      runInBackground(vault, vault.chat.start())
+      // The app may have left the foreground while the key was being derived.
+      vault.autoLock.handleLifecycleState(appLifecycle.getState())
+      return vault
+    })
+  }
+
+  /** Takes effect synchronously; the database and temporary files are released just after. */
+  lockVault(): void {
+    this.closeVault("locked")
+  }
+
+  /** Swaps the open vault for one from `stageVault`. `pinKey` comes from `confirmPin`. */
+  async replaceVault(
+    vault: UnlockedVault,
+    vaultKeys: VaultKeys,
+    pinKey: Uint8Array,
+  ): Promise<UnlockedVault> {
+    const { biometrics, fileSystem, secureStorage, sodium } = this.services
+    await biometrics.deleteSecret()
+    const currentList = await requireSlotList(secureStorage)
+    throwIfAborted(vault.signal)
+    const slot = { ...vault.slot, ...vaultKeys, slotSeed: vault.slot.slotSeed.slice() }
+    const list = putSlot(sodium, currentList, slot, pinKey)
+    await writeSlotList(secureStorage, list)
+    // A vault that locked meanwhile stays locked; the next launch deletes the replaced directory.
+    throwIfAborted(vault.signal)
+
+    this.closeVault("starting")
+    try {
+      await this.mutex.runExclusive(() => deleteUnreferencedVaults(fileSystem, list))
+      return await this.unlockWithSlot(slot)
+    } catch (error) {
+      await this.loadStorage()
+      throw error
+    }
+  }
+
+  /** Emergency clear. With no vault open it erases everything, which resets `keysMissing`. */
+  async wipeVault(): Promise<void> {
+    markPendingWipe(this.services, this.store.getState().vault?.slot ?? null)
+    this.closeVault("starting")
+    await this.loadStorage()
+  }
+
+  private async unlockIfAccepted(
+    result: PinResult<SlotContent>,
+  ): Promise<PinResult<UnlockedVault>> {
+    if (result.status !== "accepted") return result
+    return { status: "accepted", value: await this.unlockWithSlot(result.value) }
+  }
+
+  private closeVault(status: "locked" | "starting"): void {
+    const { vault } = this.store.getState()
+    if (!vault) return
+    vault.autoLock.stopTimer()
+    const closing = vault.close()
+    this.store.setState({ status, vault: null })
+    runInBackground(
+      this.device,
+      this.mutex.runExclusive(() => closing),
+    )
+  }
+
+  private handleLifecycleState(state: LifecycleState): void {
+    const { fileSystem } = this.services
+    const { status, vault } = this.store.getState()
+    vault?.autoLock.handleLifecycleState(state)
+    // A launch in the background cannot read the keychain of a locked phone.
+    if (state === "active" && status === "storageError") void this.loadStorage()
+    if (state !== "background" && this.lifecycleStore.getState() === "background") {
+      runInBackground(this.device, fileSystem.deleteEntry(getSharedDirectory(fileSystem)))
+    }
+    this.lifecycleStore.setState(state, true)
+  }
+}

@@ -1,0 +1,30 @@
+import type { DeviceContext } from "./context"
+import { readSlotList } from "../auth/slotStorage"
+import {
+  deleteStagedVault,
+  deleteUnreferencedVaults,
+  isVaultReferenced,
+} from "../auth/vaultDirectories"
+import { finishPendingWipe } from "../auth/wipe"
+import { clearTemporaryFiles, getSharedDirectory } from "../storage/temporaryFiles"
+
+/** `keysMissing` means that vault files exist, but no key slot that opens them. */
+export type LaunchStatus = "onboarding" | "locked" | "keysMissing"
+
+/** Finishes what a killed process left undone, and returns where the app starts. */
+export async function recoverStorage(device: DeviceContext): Promise<LaunchStatus> {
+  const { fileSystem, secureStorage } = device.services
+  await finishPendingWipe(device)
+  await clearTemporaryFiles(fileSystem)
+  await fileSystem.deleteEntry(getSharedDirectory(fileSystem))
+
+  const list = await readSlotList(secureStorage)
+  await deleteStagedVault(device.services, list)
+  const vaultIds = await fileSystem.listDirectory(fileSystem.storageDirectory)
+
+  if (vaultIds.length === 0) return "onboarding"
+  if (!vaultIds.some((vaultId) => isVaultReferenced(list, vaultId))) return "keysMissing"
+
+  await deleteUnreferencedVaults(fileSystem, list)
+  return list?.vacantSlotSeed ? "onboarding" : "locked"
+}

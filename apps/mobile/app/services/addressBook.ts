@@ -1,0 +1,3 @@
+export interface AddressBook {
+  requestAccess(): Promise<boolean>
+}

@@ -1,0 +1,4 @@
+export interface BackupProvider {
+  /** False in a build that has no Google client id. */
+  readonly isConfigured: boolean
+}

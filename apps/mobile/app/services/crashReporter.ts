@@ -1,0 +1,5 @@
+export interface CrashReporter {
+  /** Reporting starts disabled. */
+  setEnabled(isEnabled: boolean): void
+  reportError(error: unknown): void
+}

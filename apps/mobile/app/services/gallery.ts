@@ -1,0 +1,45 @@
+import type { PickedFile } from "./documentPicker"
+
+export type MediaKind = "photo" | "video"
+
+/** With `limited` access the app sees only the assets that the user selected for it. */
+export type GalleryAccess = "full" | "limited" | "denied"
+
+export interface GalleryAsset {
+  id: string
+  kind: MediaKind
+  fileName: string
+  durationSec: number | null
+  takenAt: number | null
+  modifiedAt: number | null
+  /** A source that the image view can draw as a thumbnail. */
+  previewUri: string
+}
+
+export interface PickedMedia extends PickedFile {
+  assetId: string | null
+}
+
+export interface Gallery {
+  /** False on Android, where an original chosen in the system picker can never be deleted. */
+  readonly pickerReturnsAssetIds: boolean
+
+  /** Shows the permission prompt if it has not been answered yet. */
+  requestAccess(): Promise<GalleryAccess>
+  /** Lets the user change which assets limited access covers. */
+  extendAccess(): Promise<void>
+  /** Needs no permission. Returns temporary copies, or none when the user cancels. */
+  openPicker(options: { kinds: MediaKind[]; maxCount?: number }): Promise<PickedMedia[]>
+  /** Newest first. */
+  listAssets(offset: number, limit: number): Promise<GalleryAsset[]>
+  /** Returns null when the asset is deleted, or outside the granted access. */
+  findAsset(assetId: string): Promise<GalleryAsset | null>
+  /** Returns a read-only `file://` URI of the asset's content. */
+  getAssetUri(assetId: string): Promise<string>
+  /** True when the asset holds more than its one file, such as a Live Photo's motion. */
+  hasExtraContent(assetId: string): Promise<boolean>
+  /** Asks for consent once. Success proves nothing: query the assets again. At most 2,000 ids. */
+  deleteAssets(assetIds: string[]): Promise<"requested" | "refused">
+  /** Copies the file into the gallery under its own name, and returns the new asset's id. */
+  createAsset(uri: string): Promise<string>
+}

@@ -1,0 +1,5 @@
+export type HapticEffect = "key" | "selection" | "success" | "failure"
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void
+}

@@ -1,0 +1,3 @@
+export interface Notifications {
+  requestAccess(): Promise<boolean>
+}

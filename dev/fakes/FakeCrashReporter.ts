@@ -1,0 +1,15 @@
+import type { CrashReporter } from "@/services/crashReporter"
+
+export class FakeCrashReporter implements CrashReporter {
+  isEnabled = false
+  /** Holds every error, also while reporting is disabled. */
+  readonly errors: unknown[] = []
+
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled
+  }
+
+  reportError(error: unknown): void {
+    this.errors.push(error)
+  }
+}
