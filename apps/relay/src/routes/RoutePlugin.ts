@@ -1,0 +1,5 @@
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod"
+
+import type { RelayContext } from "../RelayContext"
+
+export type RoutePlugin = FastifyPluginAsyncZod<RelayContext>
