@@ -83,6 +83,8 @@ export const messages = sqliteTable("messages", {
   deletedForAll: integer({ mode: "boolean" }).notNull().default(false),
   state: text().$type<MessageState>().notNull(),
   isUnread: integer({ mode: "boolean" }).notNull().default(false),
+  storedAt: integer().notNull(),
+  /** The displayed time. */
   sentAt: integer().notNull(),
   /** By the author's clock, as is `editedAt`. The edit and delete windows start here. */
   authoredAt: integer().notNull(),

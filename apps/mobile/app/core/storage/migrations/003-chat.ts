@@ -65,6 +65,7 @@ export const chatMigration = [
     deleted_for_all INTEGER NOT NULL,
     state TEXT NOT NULL,
     is_unread INTEGER NOT NULL,
+    stored_at INTEGER NOT NULL,
     sent_at INTEGER NOT NULL,
     authored_at INTEGER NOT NULL,
     edited_at INTEGER,
@@ -128,5 +129,6 @@ export const chatMigration = [
     accepted_at INTEGER
   )`,
   `CREATE INDEX outbox_by_state ON outbox (state, sequence)`,
+  `CREATE INDEX outbox_by_type ON outbox (type)`,
   `CREATE UNIQUE INDEX outbox_by_payload ON outbox (contact_id, payload_id)`,
 ]
