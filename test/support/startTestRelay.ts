@@ -4,12 +4,13 @@ import { tmpdir } from "node:os"
 import path from "node:path"
 import { pipeline, Transform } from "node:stream"
 
+import { InMemoryRelayStore } from "@dev/relay/InMemoryRelayStore"
+import { RELAXED_RATE_LIMITS } from "@dev/relay/relaxedRateLimits"
+
 import { registerCleanup } from "./cleanup"
 import { createRelay, type Relay, type RelayOptions } from "../../apps/relay/src/server"
 import { deleteExpiredData } from "../../apps/relay/src/services/deleteExpiredData"
 import type { RelayStore } from "../../apps/relay/src/storage/RelayStore"
-import { InMemoryRelayStore } from "@dev/relay/InMemoryRelayStore"
-import { RELAXED_RATE_LIMITS } from "@dev/relay/relaxedRateLimits"
 
 export type TestRelayOptions = Pick<RelayOptions, "clock" | "limits" | "trustedProxies">
 

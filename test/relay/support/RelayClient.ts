@@ -28,7 +28,7 @@ import { createRandomText, createRegistration } from "./payloads"
 import { RelayConnection } from "./RelayConnection"
 
 /** Node's own `fetch`; the native preset replaces the global with a stub. */
-export const nodeFetch: typeof fetch = runInThisContext("fetch")
+const nodeFetch: typeof fetch = runInThisContext("fetch")
 
 /** One device that speaks the raw protocol. A refused request rejects with its `RelayRefusal`. */
 export class RelayClient {

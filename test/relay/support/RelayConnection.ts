@@ -15,6 +15,8 @@ import { waitUntil } from "@test/support/waitUntil"
 import { createClientSocket } from "./clientSocket"
 import { createEnvelope } from "./payloads"
 
+const PIPELINE_DEPTH = 4
+
 type Peer = { id: string }
 
 /** One socket and what it has received. A refused event rejects with its `RelayRefusal`. */
@@ -34,6 +36,7 @@ export class RelayConnection {
   }
 
   async emitEvent(event: keyof ClientToServerEvents, payload: unknown) {
+    if (!this.socket.connected) throw new Error(`cannot emit ${event} on a closed socket`)
     const result: EventResult = await this.socket.emitWithAck(event, payload)
     if (!result.ok) throw relayRefusalSchema.parse(result.error)
   }
@@ -47,6 +50,20 @@ export class RelayConnection {
   /** Emits all `count` envelopes before it waits for any result. */
   sendEnvelopes(recipient: Peer, count: number, overrides: Partial<QueuedEnvelope> = {}) {
     return Promise.all(Array.from({ length: count }, () => this.sendEnvelope(recipient, overrides)))
+  }
+
+  /** Sends without pause until an envelope is refused or the connection ends. */
+  async sendUntilFailure(recipient: Peer) {
+    const accepted: QueuedEnvelope[] = []
+    for (;;) {
+      const results = await Promise.allSettled(
+        Array.from({ length: PIPELINE_DEPTH }, () => this.sendEnvelope(recipient)),
+      )
+      for (const result of results) {
+        if (result.status === "rejected") return { accepted, failure: result.reason }
+        accepted.push(result.value)
+      }
+    }
   }
 
   async sendTyping(recipient: Peer, from = this.relayUserId) {

@@ -4,7 +4,7 @@ import type { ServiceContext } from "./ServiceContext"
 import type { PresenceRow } from "../storage/RelayStore"
 
 export const PRESENCE_HEARTBEAT_INTERVAL_MS = 30_000
-const PRESENCE_TIMEOUT_MS = 3 * PRESENCE_HEARTBEAT_INTERVAL_MS
+export const PRESENCE_TIMEOUT_MS = 3 * PRESENCE_HEARTBEAT_INTERVAL_MS
 
 function describePresence(peerId: string, rows: PresenceRow[]): PeerPresence {
   const row = rows.find(({ relayUserId }) => relayUserId === peerId)

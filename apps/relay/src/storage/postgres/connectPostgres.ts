@@ -6,12 +6,12 @@ import type { ServerOptions } from "socket.io"
 
 import type { RelayStore } from "../RelayStore"
 import { createBlobIndex } from "./blobIndex"
+import { createPool } from "./createPool"
 import { createDeviceStore } from "./deviceStore"
 import { createEnvelopeStore } from "./envelopeStore"
 import { createInviteStore } from "./inviteStore"
 import { migrateDatabase } from "./migrateDatabase"
 import { createPairingStore } from "./pairingStore"
-import { createPool } from "./createPool"
 import { createPresenceStore } from "./presenceStore"
 import { createReportStore } from "./reportStore"
 

@@ -1,7 +1,7 @@
 import { Client } from "pg"
 
-import { MIGRATIONS } from "./migrations"
 import { CONNECT_TIMEOUT_MS } from "./createPool"
+import { MIGRATIONS } from "./migrations"
 
 /** Applies pending migrations in one transaction. Nodes that start together wait on its lock. */
 export async function migrateDatabase(connectionString: string): Promise<void> {
