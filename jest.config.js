@@ -32,6 +32,7 @@ module.exports = {
       ...sharedConfig,
       displayName: "native",
       preset: "jest-expo/ios",
+      setupFilesAfterEnv: ["<rootDir>/test/support/setupNativeTests.ts"],
       testMatch: ["<rootDir>/**/*.test.tsx"],
       transform: {
         "\\.m?[jt]sx?$": [

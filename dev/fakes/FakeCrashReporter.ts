@@ -1,6 +1,7 @@
+import { Emitter } from "@/core/async/Emitter"
 import type { CrashReporter } from "@/services/crashReporter"
 
-export class FakeCrashReporter implements CrashReporter {
+export class FakeCrashReporter extends Emitter<unknown> implements CrashReporter {
   isEnabled = false
   /** Holds every error, also while reporting is disabled. */
   readonly errors: unknown[] = []
@@ -11,5 +12,6 @@ export class FakeCrashReporter implements CrashReporter {
 
   reportError(error: unknown): void {
     this.errors.push(error)
+    this.emit(error)
   }
 }

@@ -3,6 +3,7 @@ import { FakeAccelerometer } from "./FakeAccelerometer"
 import { FakeAddressBook } from "./FakeAddressBook"
 import type { FakeAppLifecycle } from "./FakeAppLifecycle"
 import { FakeAudio } from "./FakeAudio"
+import { FakeBackButton } from "./FakeBackButton"
 import { FakeBiometrics } from "./FakeBiometrics"
 import { FakeClipboard } from "./FakeClipboard"
 import { FakeCrashReporter } from "./FakeCrashReporter"
@@ -21,6 +22,7 @@ export interface FakeServices {
   addressBook: FakeAddressBook
   appLifecycle: FakeAppLifecycle
   audio: FakeAudio
+  backButton: FakeBackButton
   biometrics: FakeBiometrics
   clipboard: FakeClipboard
   crashReporter: FakeCrashReporter
@@ -42,6 +44,7 @@ export function createFakeServices(system: FakeSystem): FakeServices {
     addressBook: new FakeAddressBook(system),
     appLifecycle: system.appLifecycle,
     audio: new FakeAudio(system),
+    backButton: new FakeBackButton(),
     biometrics: new FakeBiometrics(system),
     clipboard: new FakeClipboard(),
     crashReporter: new FakeCrashReporter(),

@@ -59,7 +59,7 @@ export async function createTestServices(rootDirectory: string, options: TestSer
     gallery: new FakeGallery(system),
     keyValueStorage: new InMemoryKeyValueStorage(),
     mediaProcessor: new FakeMediaProcessor(system),
-    network: new FakeNetwork(nodeFetch),
+    network: new FakeNetwork(nodeFetch, fileSystem),
     secureStorage: new FakeSecureStorage(),
     VideoSurface: FakeVideoSurface,
   } satisfies Services

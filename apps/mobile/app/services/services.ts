@@ -4,6 +4,7 @@ import type { Accelerometer } from "./accelerometer"
 import type { AddressBook } from "./addressBook"
 import type { AppLifecycle } from "./appLifecycle"
 import type { Audio } from "./audio"
+import type { BackButton } from "./backButton"
 import type { BackupProvider } from "./backupProvider"
 import type { Biometrics } from "./biometrics"
 import type { Clipboard } from "./clipboard"
@@ -36,6 +37,7 @@ export interface Services {
   addressBook: AddressBook
   appLifecycle: AppLifecycle
   audio: Audio
+  backButton: BackButton
   backupProvider: BackupProvider
   biometrics: Biometrics
   clipboard: Clipboard

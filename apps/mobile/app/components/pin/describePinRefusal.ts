@@ -1,0 +1,14 @@
+import type { PinRefusal } from "@/core/auth/PinThrottle"
+import { i18n } from "@/i18n/i18n"
+
+const WARNING_ATTEMPT_COUNT = 2
+
+/** A lockout needs no text of its own: `PinEntry` shows the countdown in place of the message. */
+export function describePinRefusal(refusal: PinRefusal | { status: "pinInUse" }): string | null {
+  if (refusal.status === "pinInUse") return i18n.t("unlock.pin.inUse")
+  if (refusal.status === "lockedOut" || refusal.remainingAttemptCount === 0) return null
+  const count = refusal.remainingAttemptCount
+  return count > WARNING_ATTEMPT_COUNT
+    ? i18n.t("unlock.pin.wrong")
+    : i18n.t("unlock.pin.wrongNearLockout", { count })
+}

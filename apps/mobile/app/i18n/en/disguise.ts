@@ -1,0 +1,1 @@
+export const disguise = {} as const

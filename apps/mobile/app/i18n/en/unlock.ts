@@ -1,0 +1,26 @@
+export const unlock = {
+  pin: {
+    deleteDigit: "Delete last digit",
+    digitCount_one: "{{count}} digit entered",
+    digitCount_other: "{{count}} digits entered",
+    wrong: "Wrong PIN. Try again.",
+    wrongNearLockout_one: "Wrong PIN. {{count}} more try before a wait.",
+    wrongNearLockout_other: "Wrong PIN. {{count}} more tries before a wait.",
+    enter: "Enter your PIN",
+    length: "Use 4 to 8 digits.",
+    repeat: "Enter it again",
+    repeatHint: "Just to be sure it’s right.",
+    mismatch: "Those PINs didn’t match. Start again.",
+    inUse: "Choose a different PIN",
+  },
+  lockout: {
+    title: "Too many tries",
+    seconds_one: "You can try again in {{count}} second.",
+    seconds_other: "You can try again in {{count}} seconds.",
+    minutes_one: "You can try again in {{count}} minute.",
+    minutes_other: "You can try again in {{count}} minutes.",
+  },
+  unlock: "Unlock",
+  createVault: "Create my vault",
+  choosePin: "Choose a PIN",
+} as const

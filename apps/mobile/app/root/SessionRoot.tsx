@@ -1,0 +1,71 @@
+import { type ReactElement, useEffect } from "react"
+import { I18nextProvider } from "react-i18next"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardProvider } from "react-native-keyboard-controller"
+import { SafeAreaProvider } from "react-native-safe-area-context"
+import { useStore } from "zustand"
+
+import { DialogProvider } from "@/components/overlays/DialogProvider"
+import { PortalHost } from "@/components/overlays/Portal"
+import { ToastProvider } from "@/components/overlays/ToastProvider"
+import type { Session } from "@/core/session/Session"
+import { SessionContext, useSession } from "@/hooks/useSession"
+import { UnlockedVaultContext } from "@/hooks/useVault"
+import { i18n } from "@/i18n/i18n"
+import { AppNavigator } from "@/navigators/AppNavigator"
+import { ErrorScreen } from "@/screens/error/ErrorScreen"
+
+import { ErrorBoundary } from "./ErrorBoundary"
+import { PrivacyOverlay } from "./PrivacyOverlay"
+import { QueryProvider } from "./QueryProvider"
+import { ThemeProvider } from "./ThemeProvider"
+
+/** The whole interface of one session. */
+export function SessionRoot({ session }: { session: Session }): ReactElement {
+  return (
+    <SessionContext value={session}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ThemeProvider>
+                <ErrorBoundary session={session}>
+                  <SessionContent />
+                </ErrorBoundary>
+                <PrivacyOverlay />
+              </ThemeProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </SessionContext>
+  )
+}
+
+function SessionContent(): ReactElement | null {
+  const session = useSession()
+  const { status, vault } = useStore(session.store)
+  const isStarting = status === "starting"
+
+  useEffect(() => {
+    if (!isStarting) session.device.services.display.hideSplashScreen()
+  }, [isStarting, session])
+
+  if (status === "starting") return null
+  if (status === "storageError")
+    return <ErrorScreen isStorageError onRetry={() => void session.loadStorage()} />
+  // The key discards every screen, sheet, toast and cached query when the vault locks.
+  return (
+    <UnlockedVaultContext key={vault?.slot.vaultId ?? status} value={vault}>
+      <QueryProvider vault={vault}>
+        <ToastProvider>
+          <PortalHost>
+            <DialogProvider>
+              <AppNavigator status={status} />
+            </DialogProvider>
+          </PortalHost>
+        </ToastProvider>
+      </QueryProvider>
+    </UnlockedVaultContext>
+  )
+}

@@ -1,0 +1,1 @@
+export type AttachmentRouteParams = { AttachmentViewer: { messageId: string } }

@@ -1,0 +1,3 @@
+export const backupRoutes = <></>
+
+export const restoreRoutes = <></>

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Screen } from "@/components/layout/Screen"
+import { TabHeader } from "@/components/layout/TabHeader"
+
+export function ChatsScreen(): ReactElement {
+  const { t } = useTranslation()
+
+  return (
+    <Screen>
+      <TabHeader title={t("common.tabs.chats")} />
+    </Screen>
+  )
+}

@@ -1,0 +1,1 @@
+export type ChatRouteParams = { Conversation: { contactId: string } }

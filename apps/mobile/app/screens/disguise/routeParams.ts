@@ -1,0 +1,1 @@
+export type DisguiseRouteParams = { Disguise: undefined; DisguiseSettings: undefined }

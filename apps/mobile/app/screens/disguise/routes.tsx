@@ -1,0 +1,3 @@
+export const disguiseRoutes = <></>
+
+export const disguiseSettingsRoutes = <></>

@@ -1,0 +1,1 @@
+export type ExportRouteParams = { Export: undefined }

@@ -1,0 +1,9 @@
+import { Stack } from "@/navigators/stack"
+
+import { LockScreen } from "./LockScreen"
+
+export const lockRoutes = (
+  <Stack.Screen name="Lock" component={LockScreen} options={{ animation: "fade" }} />
+)
+
+export const keysMissingRoutes = <></>

@@ -1,0 +1,1 @@
+export type OnboardingRouteParams = { Welcome: undefined; CreatePin: undefined }

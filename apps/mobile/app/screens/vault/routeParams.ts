@@ -1,0 +1,1 @@
+export type VaultRouteParams = { Album: { albumId: string } }

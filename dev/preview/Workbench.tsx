@@ -1,0 +1,52 @@
+import { type ReactElement, useEffect, useRef, useState } from "react"
+
+import type { PreviewDevice } from "./createPreviewDevice"
+import { DevicePanel } from "./DevicePanel"
+
+const POLL_INTERVAL_MS = 300
+
+/** The wide-window view: framed phones, each beside the controls of its stand-ins. */
+export function Workbench({ deviceName }: { deviceName: string }): ReactElement {
+  const [hasSecondPhone, setHasSecondPhone] = useState(false)
+
+  return (
+    <div className="tool workbench">
+      <FramedDevice deviceName={deviceName} />
+      {hasSecondPhone ? (
+        <FramedDevice deviceName={`${deviceName}2`} />
+      ) : (
+        <button onClick={() => setHasSecondPhone(true)}>Open a second phone</button>
+      )}
+    </div>
+  )
+}
+
+function FramedDevice({ deviceName }: { deviceName: string }): ReactElement {
+  const frameRef = useRef<HTMLIFrameElement>(null)
+  const [device, setDevice] = useState<PreviewDevice>()
+  const query = new URLSearchParams(location.search)
+  query.set("device", deviceName)
+
+  useEffect(() => {
+    const timerId = setInterval(
+      () => setDevice(frameRef.current?.contentWindow?.previewDevice),
+      POLL_INTERVAL_MS,
+    )
+    return () => clearInterval(timerId)
+  }, [])
+
+  function relaunchApp(): void {
+    setDevice(undefined)
+    frameRef.current?.contentWindow?.location.reload()
+  }
+
+  return (
+    <>
+      <iframe ref={frameRef} title={`Phone ${deviceName}`} src={`?${query}`} />
+      <aside>
+        <h1>Phone {deviceName}</h1>
+        {device && <DevicePanel device={device} onRelaunch={relaunchApp} />}
+      </aside>
+    </>
+  )
+}
