@@ -1,20 +1,24 @@
-import type { PushGateway } from "@/services/pushGateway"
+import { HandlerStack } from "@/core/async/HandlerStack"
+import type { PushGateway, WakeHandler } from "@/services/pushGateway"
 import type { Unsubscribe } from "@/services/subscription"
 
 export class FakePushGateway implements PushGateway {
-  readonly tokens = new Set<string>()
-  private readonly handlers = new Set<() => Promise<void>>()
+  readonly tokensByVaultId = new Map<string, string>()
+  private readonly handlers = new HandlerStack<WakeHandler>()
 
-  async register(token: string): Promise<void> {
-    this.tokens.add(token)
+  async register(token: string, vaultId: string): Promise<void> {
+    this.tokensByVaultId.set(vaultId, token)
   }
 
-  onWake(handler: () => Promise<void>): Unsubscribe {
-    this.handlers.add(handler)
-    return () => void this.handlers.delete(handler)
+  async unregister(vaultId: string): Promise<void> {
+    this.tokensByVaultId.delete(vaultId)
+  }
+
+  onWake(handler: WakeHandler): Unsubscribe {
+    return this.handlers.addHandler(handler)
   }
 
   async emitWake(): Promise<void> {
-    for (const handler of this.handlers) await handler()
+    await this.handlers.getActiveHandler()?.()
   }
 }

@@ -1,16 +1,15 @@
+import { HandlerStack } from "@/core/async/HandlerStack"
 import type { BackButton } from "@/services/backButton"
 import type { Unsubscribe } from "@/services/subscription"
 
 export class FakeBackButton implements BackButton {
-  private readonly handlers = new Set<() => void>()
+  private readonly handlers = new HandlerStack<() => void>()
 
   interceptPresses(handler: () => void): Unsubscribe {
-    this.handlers.add(handler)
-    return () => void this.handlers.delete(handler)
+    return this.handlers.addHandler(handler)
   }
 
   pressButton(): void {
-    const latestHandler = [...this.handlers].at(-1)
-    latestHandler?.()
+    this.handlers.getActiveHandler()?.()
   }
 }

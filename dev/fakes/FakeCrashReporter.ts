@@ -2,6 +2,7 @@ import { Emitter } from "@/core/async/Emitter"
 import type { CrashReporter } from "@/services/crashReporter"
 
 export class FakeCrashReporter extends Emitter<unknown> implements CrashReporter {
+  readonly isConfigured = true
   isEnabled = false
   /** Holds every error, also while reporting is disabled. */
   readonly errors: unknown[] = []

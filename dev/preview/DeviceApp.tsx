@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react"
 
 import { App } from "@/App"
+import { showNotificationsOnWake } from "@/core/notifications/notifications"
 
 import { createPreviewDevice, type PreviewDevice } from "./createPreviewDevice"
 import { SystemPromptDialog } from "./SystemPromptDialog"
@@ -12,6 +13,7 @@ export function DeviceApp({ deviceName }: { deviceName: string }): ReactElement 
   useEffect(() => {
     void createPreviewDevice(deviceName).then((createdDevice) => {
       window.previewDevice = createdDevice
+      showNotificationsOnWake(createdDevice.services)
       setDevice(createdDevice)
     })
   }, [deviceName])

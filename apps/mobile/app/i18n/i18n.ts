@@ -5,8 +5,10 @@ import { backup } from "./en/backup"
 import { chat } from "./en/chat"
 import { common } from "./en/common"
 import { contacts } from "./en/contacts"
+import { crashReports } from "./en/crashReports"
 import { dataExport } from "./en/dataExport"
 import { disguise } from "./en/disguise"
+import { notifications } from "./en/notifications"
 import { settings } from "./en/settings"
 import { unlock } from "./en/unlock"
 import { vault } from "./en/vault"
@@ -18,8 +20,10 @@ const english = {
     chat,
     common,
     contacts,
+    crashReports,
     dataExport,
     disguise,
+    notifications,
     settings,
     unlock,
     vault,

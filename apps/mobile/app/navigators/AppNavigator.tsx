@@ -7,7 +7,6 @@ import { type ReactElement, useMemo } from "react"
 
 import type { LaunchStatus } from "@/core/session/launch"
 import { useDeviceSettings } from "@/hooks/useSession"
-import { attachmentRoutes } from "@/screens/attachments/routes"
 import { backupRoutes, restoreRoutes } from "@/screens/backup/routes"
 import { chatRoutes } from "@/screens/chat/routes"
 import { contactRoutes } from "@/screens/contacts/routes"
@@ -29,7 +28,6 @@ const unlockedRoutes = (
     {vaultRoutes}
     {contactRoutes}
     {chatRoutes}
-    {attachmentRoutes}
     {settingsRoutes}
     {disguiseSettingsRoutes}
     {backupRoutes}

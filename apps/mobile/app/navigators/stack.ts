@@ -5,7 +5,6 @@ import {
   type NativeStackScreenProps,
 } from "@react-navigation/native-stack"
 
-import type { AttachmentRouteParams } from "@/screens/attachments/routeParams"
 import type { BackupRouteParams } from "@/screens/backup/routeParams"
 import type { ChatRouteParams } from "@/screens/chat/routeParams"
 import type { ContactRouteParams } from "@/screens/contacts/routeParams"
@@ -20,8 +19,7 @@ export type TabParams = { VaultHome: undefined; Chats: undefined; Settings: unde
 
 export type RouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
-} & AttachmentRouteParams &
-  BackupRouteParams &
+} & BackupRouteParams &
   ChatRouteParams &
   ContactRouteParams &
   DisguiseRouteParams &

@@ -15,6 +15,7 @@ import { i18n } from "@/i18n/i18n"
 import { AppNavigator } from "@/navigators/AppNavigator"
 import { ErrorScreen } from "@/screens/error/ErrorScreen"
 
+import { AppEffects, VaultEffects } from "./effects"
 import { ErrorBoundary } from "./ErrorBoundary"
 import { PrivacyOverlay } from "./PrivacyOverlay"
 import { QueryProvider } from "./QueryProvider"
@@ -24,6 +25,7 @@ import { ThemeProvider } from "./ThemeProvider"
 export function SessionRoot({ session }: { session: Session }): ReactElement {
   return (
     <SessionContext value={session}>
+      <AppEffects />
       <I18nextProvider i18n={i18n}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
@@ -57,6 +59,7 @@ function SessionContent(): ReactElement | null {
   // The key discards every screen, sheet, toast and cached query when the vault locks.
   return (
     <UnlockedVaultContext key={vault?.slot.vaultId ?? status} value={vault}>
+      {vault && <VaultEffects />}
       <QueryProvider vault={vault}>
         <ToastProvider>
           <PortalHost>

@@ -1,1 +1,0 @@
-export type AttachmentRouteParams = { AttachmentViewer: { messageId: string } }
