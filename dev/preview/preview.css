@@ -90,3 +90,8 @@ textarea {
   margin-bottom: 12px;
   overflow: auto;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
