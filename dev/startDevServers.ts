@@ -28,7 +28,10 @@ const { result } = concurrently(
       name: "metro",
       cwd: "apps/mobile",
       command: `expo start --offline --dev-client --port ${METRO_PORT}`,
-      env: { EXPO_PUBLIC_RELAY_URL: process.env.EXPO_PUBLIC_RELAY_URL ?? relayUrl },
+      env: {
+        APP_VARIANT: "development",
+        EXPO_PUBLIC_RELAY_URL: process.env.EXPO_PUBLIC_RELAY_URL ?? relayUrl,
+      },
     },
     { name: "preview", cwd: "dev", command: `expo start --offline --port ${PREVIEW_PORT}` },
   ],
