@@ -79,7 +79,7 @@ export class ChatClient {
         changes.emit(["chats"])
       }),
     ]
-    for (const unsubscribe of subscriptions) signal.addEventListener("abort", unsubscribe)
+    signal.addEventListener("abort", () => subscriptions.forEach((unsubscribe) => unsubscribe()))
     this.connectionTask.requestRun()
   }
 

@@ -16,7 +16,7 @@ export function computeRetryDelayMs(retryCount: number, error?: unknown): number
   return Math.max(backoffMs * (1 - Math.random() / 2), Math.min(requestedMs, MAX_RETRY_MS))
 }
 
-/** Runs `operation` on request, never twice at once, and repeats a failed run with backoff. */
+/** Runs `operation` on request until lock, never twice at once, and retries it with backoff. */
 export class RetryingTask {
   private isRunning = false
   private isRequested = false
@@ -26,9 +26,7 @@ export class RetryingTask {
   constructor(
     private readonly vault: VaultContext,
     private readonly operation: () => Promise<void>,
-  ) {
-    vault.signal.addEventListener("abort", () => this.cancelRetry?.())
-  }
+  ) {}
 
   /** A request during a run causes one more run after it. */
   requestRun(): void {

@@ -27,8 +27,13 @@ export function setContactVerified(
   return updateContact(vault, contactId, { verified })
 }
 
-export function saveDraft(vault: VaultContext, contactId: string, draft: string): Promise<void> {
-  return updateContact(vault, contactId, { draft })
+/** Emits no change, so that it can run on every keystroke. Emit `["chats"]` when typing ends. */
+export async function saveDraft(
+  { database }: VaultContext,
+  contactId: string,
+  draft: string,
+): Promise<void> {
+  await database.queries.update(chatContacts).set({ draft }).where(eq(chatContacts.id, contactId))
 }
 
 /** Deletes the chat, its media and its keys at once. The relay is told when it can be reached. */

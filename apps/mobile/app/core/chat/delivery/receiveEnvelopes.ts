@@ -63,8 +63,12 @@ async function receiveEnvelope(
   if (duplicate) return { status: "received", contactId, payloadId: duplicate.payloadId }
 
   const frame = decodeFrame(sender.plaintext)
-  const plaintext = frame && (await decryptFrame(transaction, sender, frame))
-  if (!plaintext) return { status: "dropped" }
+  if (!frame) return { status: "dropped" }
+  const plaintext = await decryptFrame(transaction, sender, frame)
+  if (!plaintext) {
+    // The header alone has announced the ratchet, so its start is confirmed all the same.
+    return { status: "received", contactId, payloadId: frame.starterKey && frame.ratchetId }
+  }
 
   const payload = decodeJsonBytes(payloadSchema, plaintext)
   if (payload) await applyPayload(transaction, contactId, payload, msgId)

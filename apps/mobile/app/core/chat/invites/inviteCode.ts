@@ -7,7 +7,12 @@ const GROUP_LENGTH = 5
 /** Spaces, every kind of dash, and the invisible characters that copying from a chat can add. */
 const SEPARATORS = /[\s\u00AD\u200B-\u2015\u2060\u2212._-]/g
 const LINK_PATTERN = /\/invite\/([a-z0-9-]+)/i
-const EMBEDDED_CODE_PATTERN = /\b[a-z0-9]{5}[\u2010-\u2015-]?[a-z0-9]{5}\b/gi
+/** The likeliest first: a phone number has ten characters too, and two words can have five each. */
+const EMBEDDED_CODE_PATTERNS = [
+  /\b[a-z0-9]{5}[\u2010-\u2015-][a-z0-9]{5}\b/gi,
+  /\b[a-z0-9]{10}\b/gi,
+  /\b[A-Z0-9]{5} [A-Z0-9]{5}\b/g,
+]
 
 /** Returns 50 random bits as two groups of five characters. */
 export function generateInviteCode(sodium: Sodium): string {
@@ -33,11 +38,9 @@ export function parseInviteCode(text: string): string | null {
 
 /** A ten-letter word also reads as a code, so a candidate needs a digit or only capitals. */
 function findEmbeddedCode(text: string): string | null {
-  const candidates = (text.match(EMBEDDED_CODE_PATTERN) ?? []).filter(
+  const candidates = EMBEDDED_CODE_PATTERNS.flatMap((pattern) => text.match(pattern) ?? []).filter(
     (candidate) => /\d/.test(candidate) || candidate === candidate.toUpperCase(),
   )
-  // A candidate with its dash goes first, because a phone number has ten characters too.
-  candidates.sort((first, second) => second.length - first.length)
   return candidates.map(normalizeCode).find((code) => code !== null) ?? null
 }
 
