@@ -6,23 +6,23 @@ import { readFileChunks, writeFileChunks } from "@/core/storage/fileChunks"
 import { getMimeType } from "@/core/storage/mimeTypes"
 import { joinUri } from "@/core/storage/paths"
 import { PersistedValue } from "@/core/storage/PersistedValue"
-import type {
-  Gallery,
-  GalleryAccess,
-  GalleryAsset,
-  MediaKind,
-  PickedMedia,
+import {
+  type Gallery,
+  type GalleryAccess,
+  type GalleryAsset,
+  MAX_DELETION_COUNT,
+  type MediaKind,
+  type PickedMedia,
 } from "@/services/gallery"
 
 import { copyToCache } from "./copyToCache"
 import type { FakeSystem } from "./FakeSystem"
 
-const MAX_DELETION_COUNT = 2000
 const DEFAULT_CONTENT_BYTES = 512
 
 const indexSchema = z.object({ assets: z.array(z.custom<GalleryAsset>()).default([]) })
 
-type AssetOptions = Partial<GalleryAsset> & { bytes?: Uint8Array }
+export type AssetOptions = Partial<GalleryAsset> & { bytes?: Uint8Array }
 
 export class FakeGallery implements Gallery {
   pickerReturnsAssetIds = false
@@ -80,9 +80,25 @@ export class FakeGallery implements Gallery {
     )
   }
 
-  async requestAccess(): Promise<GalleryAccess> {
-    if (!(await this.system.requestPermission("gallery"))) return "denied"
+  /** Changes an asset as another app would. Its `modifiedAt` changes only if `options` say so. */
+  async editAsset(assetId: string, { bytes, ...changes }: AssetOptions): Promise<void> {
+    const { fileSystem } = this.system.params
+    if (bytes) await writeFileChunks(fileSystem, await this.getAssetUri(assetId), [bytes])
+    this.index.updateValue({
+      assets: this.getAssets().map((asset) =>
+        asset.id === assetId ? { ...asset, ...changes } : asset,
+      ),
+    })
+  }
+
+  async getAccess(): Promise<GalleryAccess> {
+    if (this.system.deniedPermissions.has("gallery")) return "denied"
     return this.isAccessLimited ? "limited" : "full"
+  }
+
+  async requestAccess(): Promise<GalleryAccess> {
+    await this.system.requestPermission("gallery")
+    return this.getAccess()
   }
 
   async extendAccess(): Promise<void> {

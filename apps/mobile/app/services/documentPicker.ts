@@ -4,6 +4,7 @@ export interface PickedFile {
   fileName: string
   mime: string | null
   sizeBytes: number | null
+  modifiedAt?: number
 }
 
 export interface DocumentPicker {

@@ -1,5 +1,8 @@
 import type { PickedFile } from "./documentPicker"
 
+/** Android rejects a larger deletion request. */
+export const MAX_DELETION_COUNT = 2000
+
 export type MediaKind = "photo" | "video"
 
 /** With `limited` access the app sees only the assets that the user selected for it. */
@@ -24,6 +27,8 @@ export interface Gallery {
   /** False on Android, where an original chosen in the system picker can never be deleted. */
   readonly pickerReturnsAssetIds: boolean
 
+  /** Never prompts. Access that has not been requested yet is `denied`. */
+  getAccess(): Promise<GalleryAccess>
   /** Shows the permission prompt if it has not been answered yet. */
   requestAccess(): Promise<GalleryAccess>
   /** Lets the user change which assets limited access covers. */
@@ -38,7 +43,7 @@ export interface Gallery {
   getAssetUri(assetId: string): Promise<string>
   /** True when the asset holds more than its one file, such as a Live Photo's motion. */
   hasExtraContent(assetId: string): Promise<boolean>
-  /** Asks for consent once. Success proves nothing: query the assets again. At most 2,000 ids. */
+  /** Asks for consent once. Success proves nothing: query the assets again. */
   deleteAssets(assetIds: string[]): Promise<"requested" | "refused">
   /** Copies the file into the gallery under its own name, and returns the new asset's id. */
   createAsset(uri: string): Promise<string>

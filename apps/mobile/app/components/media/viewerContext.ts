@@ -1,0 +1,18 @@
+import { createContext, useContext } from "react"
+import type { SharedValue } from "react-native-reanimated"
+
+/** What a `ViewerFrame` offers to the media inside it. */
+export interface ViewerControls {
+  /** How far the media has been dragged toward closing, from 0 to 1. */
+  dismissFraction: SharedValue<number>
+  toggleBars: () => void
+  closeViewer: () => void
+}
+
+export const ViewerContext = createContext<ViewerControls | null>(null)
+
+export function useViewerControls(): ViewerControls {
+  const controls = useContext(ViewerContext)
+  if (!controls) throw new Error("useViewerControls was called outside ViewerFrame")
+  return controls
+}

@@ -1,0 +1,90 @@
+import { and, desc, eq, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
+
+import { items, type SortOrder, type VaultItem } from "./tables"
+import type { VaultContext } from "../session/context"
+import { splitIntoBatches } from "../storage/batches"
+
+const PAGE_SIZE = 120
+
+export type ItemCollection = { albumId: string; sortOrder: SortOrder } | "trash"
+
+/** The sort key of a page's last item. */
+export interface ItemCursor {
+  date: number | null
+  sequence: number
+}
+
+interface ItemPage {
+  items: VaultItem[]
+  nextCursor: ItemCursor | null
+}
+
+/** Newest first. A page is one index seek, however deep it lies. */
+export async function listItems(
+  { database }: VaultContext,
+  collection: ItemCollection,
+  cursor: ItemCursor | null = null,
+): Promise<ItemPage> {
+  const dateField = collection === "trash" ? "deletedAt" : collection.sortOrder
+  const isAfterCursor = cursor
+    ? sql`(${items[dateField]}, ${items.sequence}) < (${cursor.date}, ${cursor.sequence})`
+    : undefined
+  const rows = await database.queries
+    .select()
+    .from(items)
+    .where(and(matchCollection(collection), isAfterCursor))
+    .orderBy(desc(items[dateField]), desc(items.sequence))
+    .limit(PAGE_SIZE)
+  const lastRow = rows[PAGE_SIZE - 1]
+  return {
+    items: rows,
+    nextCursor: lastRow ? { date: lastRow[dateField], sequence: lastRow.sequence } : null,
+  }
+}
+
+/** Yields an album's items outside the trash, holding one page in memory. */
+export async function* iterateAlbumItems(
+  vault: VaultContext,
+  albumId: string,
+): AsyncGenerator<VaultItem> {
+  let cursor: ItemCursor | null = null
+  do {
+    const page: ItemPage = await listItems(vault, { albumId, sortOrder: "takenAt" }, cursor)
+    yield* page.items
+    cursor = page.nextCursor
+  } while (cursor)
+}
+
+export function listItemIds(vault: VaultContext, collection: ItemCollection): Promise<string[]> {
+  return selectItemIds(vault, matchCollection(collection))
+}
+
+export async function selectItemIds(
+  { database }: VaultContext,
+  condition: SQL | undefined,
+): Promise<string[]> {
+  const rows = await database.queries.select({ id: items.id }).from(items).where(condition)
+  return rows.map(({ id }) => id)
+}
+
+/** Returns those of the items that exist outside the trash, in the order of `itemIds`. */
+export async function findActiveItems(
+  { database }: VaultContext,
+  itemIds: string[],
+): Promise<VaultItem[]> {
+  const activeItems: VaultItem[] = []
+  for (const batch of splitIntoBatches([...new Set(itemIds)])) {
+    const rows = await database.queries.select().from(items).where(inArray(items.id, batch))
+    const rowsById = new Map(rows.map((row) => [row.id, row]))
+    for (const itemId of batch) {
+      const row = rowsById.get(itemId)
+      if (row?.deletedAt === null) activeItems.push(row)
+    }
+  }
+  return activeItems
+}
+
+function matchCollection(collection: ItemCollection): SQL | undefined {
+  if (collection === "trash") return isNotNull(items.deletedAt)
+  return and(eq(items.albumId, collection.albumId), isNull(items.deletedAt))
+}

@@ -1,0 +1,63 @@
+import { and, desc, eq, isNotNull, isNull, lt } from "drizzle-orm"
+
+import { checkOriginalMetadata } from "./checkOriginal"
+import { iterateInTimeSlices } from "../../async/job"
+import type { VaultContext } from "../../session/context"
+import { updateItems } from "../itemCommands"
+import { findActiveItems, selectItemIds } from "../itemQueries"
+import { items, type VaultItem } from "../tables"
+
+const REFRESH_PAGE_SIZE = 100
+
+const hasRemainingOriginal = and(eq(items.hasOriginal, true), isNull(items.deletedAt))
+
+/** Lists the items whose original is still in the gallery: in one album, or in all for null. */
+export function listItemIdsWithOriginal(
+  vault: VaultContext,
+  albumId: string | null,
+): Promise<string[]> {
+  const isInAlbum = albumId === null ? undefined : eq(items.albumId, albumId)
+  return selectItemIds(vault, and(hasRemainingOriginal, isInAlbum))
+}
+
+export async function findItemsWithOriginal(
+  vault: VaultContext,
+  itemIds: string[],
+): Promise<VaultItem[]> {
+  return (await findActiveItems(vault, itemIds)).filter(({ hasOriginal }) => hasOriginal)
+}
+
+/** Stops counting these items' originals as remaining. */
+export async function forgetOriginals(vault: VaultContext, itemIds: string[]): Promise<void> {
+  if (itemIds.length > 0) await updateItems(vault, itemIds, { hasOriginal: false })
+}
+
+/**
+ * Forgets originals that were deleted outside the app. It works from the newest item and stops at
+ * the first page that has none, so an unlock never queries the gallery for every item.
+ */
+export async function forgetMissingOriginals(vault: VaultContext): Promise<void> {
+  let page = await listRefreshPage(vault)
+  // Without full access, an asset that still exists can look deleted.
+  if (page.length === 0 || (await vault.services.gallery.getAccess()) !== "full") return
+
+  for (;;) {
+    const missingIds: string[] = []
+    for await (const item of iterateInTimeSlices(page, vault.signal)) {
+      if ((await checkOriginalMetadata(vault, item)) === "missing") missingIds.push(item.id)
+    }
+    if (missingIds.length === 0) return
+    await forgetOriginals(vault, missingIds)
+    page = await listRefreshPage(vault, page.at(-1))
+  }
+}
+
+function listRefreshPage({ database }: VaultContext, lastItem?: VaultItem): Promise<VaultItem[]> {
+  const isAfterLastItem = lastItem && lt(items.sequence, lastItem.sequence)
+  return database.queries
+    .select()
+    .from(items)
+    .where(and(hasRemainingOriginal, isNotNull(items.assetId), isAfterLastItem))
+    .orderBy(desc(items.sequence))
+    .limit(REFRESH_PAGE_SIZE)
+}
