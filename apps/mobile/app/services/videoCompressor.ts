@@ -1,10 +1,13 @@
+export interface CompressionOptions {
+  signal: AbortSignal
+  /** Receives a fraction from 0 to 1. */
+  onProgress: (fraction: number) => void
+}
+
 export interface VideoCompressor {
   /**
-   * Returns the URI of a smaller MP4 in a temporary file. Location metadata is not removed.
-   * `onProgress` receives a fraction from 0 to 1.
+   * Re-encodes the picture and sound into a temporary MP4 that the caller deletes. Location
+   * metadata is not removed. Rejects when the phone cannot decode the input.
    */
-  compressVideo(
-    uri: string,
-    options: { signal: AbortSignal; onProgress: (fraction: number) => void },
-  ): Promise<string>
+  compressVideo(uri: string, options: CompressionOptions): Promise<string>
 }

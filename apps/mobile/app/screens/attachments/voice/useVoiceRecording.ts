@@ -1,0 +1,64 @@
+import { useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import type { StoreApi } from "zustand"
+
+import { type RecorderState, VoiceNoteRecorder } from "@/core/attachments/voice/VoiceNoteRecorder"
+import { runInBackground } from "@/core/session/backgroundTask"
+import { useAction } from "@/hooks/useAction"
+import { usePermissionPrompt } from "@/hooks/usePermissionPrompt"
+import { useToast } from "@/hooks/useToast"
+import { useVault } from "@/hooks/useVault"
+
+import { useAttachmentActions } from "../attachmentActions"
+import { describeRefusal } from "../describeRefusal"
+import type { SendTarget } from "../sendTarget"
+
+interface VoiceRecording {
+  store: StoreApi<RecorderState>
+  startRecording: () => void
+  sendRecording: () => void
+  discardRecording: () => void
+}
+
+/** Connects one recorder to the screen, and explains its refusals. Unmounting discards its note. */
+export function useVoiceRecording({ contactId, replyToId, onSent }: SendTarget): VoiceRecording {
+  const { t } = useTranslation()
+  const vault = useVault()
+  const showToast = useToast()
+  const explainPermission = usePermissionPrompt()
+  const { stopPlayback } = useAttachmentActions()
+  const [recorder] = useState(() => new VoiceNoteRecorder(vault))
+  useEffect(() => () => runInBackground(vault, recorder.discardRecording()), [recorder, vault])
+
+  const start = useAction(async () => {
+    // iOS plays no haptics once the microphone is open.
+    vault.services.haptics.playEffect("selection")
+    stopPlayback()
+    const { status } = await recorder.startRecording()
+    if (status === "unavailable") {
+      showToast({ message: t("attachments.voice.unavailable"), tone: "danger" })
+    }
+    if (status === "denied") {
+      await explainPermission(t("attachments.voice.denied", { returnObjects: true }))
+    }
+  })
+
+  const send = useAction(async () => {
+    const result = await recorder.sendRecording(contactId, replyToId)
+    if (result.status === "queued") onSent()
+    else if (result.status !== "empty")
+      showToast({ message: describeRefusal(result), tone: "danger" })
+  })
+
+  const discard = useAction(async () => {
+    await recorder.discardRecording()
+    vault.services.haptics.playEffect("selection")
+  })
+
+  return {
+    store: recorder.store,
+    startRecording: () => start.run(),
+    sendRecording: () => send.run(),
+    discardRecording: () => discard.run(),
+  }
+}
