@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 
 import { ChatsScreen } from "@/screens/chat/ChatsScreen"
+import { useOpenInviteLink } from "@/screens/chat/invite/InviteLinkProvider"
 import { SettingsScreen } from "@/screens/settings/SettingsScreen"
 import { VaultHomeScreen } from "@/screens/vault/VaultHomeScreen"
 
@@ -11,6 +12,8 @@ import { TabBar } from "./TabBar"
 const Tabs = createBottomTabNavigator<TabParams>()
 
 export function TabNavigator(): ReactElement {
+  useOpenInviteLink()
+
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

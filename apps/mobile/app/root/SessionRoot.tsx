@@ -13,6 +13,7 @@ import { SessionContext, useSession } from "@/hooks/useSession"
 import { UnlockedVaultContext } from "@/hooks/useVault"
 import { i18n } from "@/i18n/i18n"
 import { AppNavigator } from "@/navigators/AppNavigator"
+import { InviteLinkProvider } from "@/screens/chat/invite/InviteLinkProvider"
 import { ErrorScreen } from "@/screens/error/ErrorScreen"
 
 import { AppEffects, VaultEffects } from "./effects"
@@ -32,7 +33,9 @@ export function SessionRoot({ session }: { session: Session }): ReactElement {
             <KeyboardProvider>
               <ThemeProvider>
                 <ErrorBoundary session={session}>
-                  <SessionContent />
+                  <InviteLinkProvider>
+                    <SessionContent />
+                  </InviteLinkProvider>
                 </ErrorBoundary>
                 <PrivacyOverlay />
               </ThemeProvider>
@@ -59,9 +62,9 @@ function SessionContent(): ReactElement | null {
   // The key discards every screen, sheet, toast and cached query when the vault locks.
   return (
     <UnlockedVaultContext key={vault?.slot.vaultId ?? status} value={vault}>
-      {vault && <VaultEffects />}
       <QueryProvider vault={vault}>
         <ToastProvider>
+          {vault && <VaultEffects />}
           <PortalHost>
             <DialogProvider>
               <AppNavigator status={status} />
