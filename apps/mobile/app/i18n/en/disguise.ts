@@ -1,1 +1,138 @@
-export const disguise = {} as const
+export const disguise = {
+  names: {
+    none: "None",
+    calculator: "Calculator",
+    notes: "Notes",
+    reminders: "Reminders",
+    sketch: "Sketch pad",
+  },
+  saveFailed: "Couldn’t save. Free up some space and try again.",
+
+  settings: {
+    title: "Disguise",
+    introduction: "Choose what people see when they open this app.",
+    gestures: {
+      none: "Opens straight to your PIN",
+      calculator: "Type your PIN, then =",
+      notes: "Press and hold the title",
+      reminders: "Press and hold the title",
+      sketch: "Press and hold the title",
+    },
+    inUse: "In use",
+    rehearsalHint: "You’ll try the way in once before it turns on.",
+    rehearse: "Try {{name}}",
+    turnOff: "Turn off disguise",
+    limits: {
+      title: "What your phone can’t hide",
+      withNameChange:
+        "The icon and name change on your home screen. Your phone’s settings, permission requests and app store still say Alcove.",
+      withoutNameChange:
+        "On iPhone only the icon changes, and the name under it stays Alcove. Search, Settings and permission requests say Alcove too.",
+      content:
+        "Sums, notes, reminders and sketches in a disguise are not encrypted. Anyone who opens the app can see them.",
+    },
+  },
+
+  rehearsal: {
+    title: "Try the way in",
+    typePin: "Type your PIN, then tap =",
+    holdTitle: "Press and hold the title “{{name}}”",
+  },
+
+  confirmation: {
+    turnOnTitle: "That’s the way in",
+    turnOn: "Turn on {{name}}",
+    turnOffTitle: "Turn off the disguise?",
+    turnOff: "Turn off",
+    withNameChange:
+      "The app may close while its icon changes. Look for “{{name}}” in your list of apps.",
+    withoutNameChange: "Your iPhone will tell you that the icon has changed.",
+    calculatorLockout:
+      "A wrong PIN shows nothing, but still counts. After five, wait a while before you try again.",
+    notifications: "Message notifications will turn off, because they show the name Alcove.",
+    turnedOn: "{{name}} disguise is on",
+    turnedOff: "Disguise is off",
+    iconFailed: "The icon didn’t change. Alcove will try again the next time you open it.",
+  },
+
+  calculator: {
+    keys: {
+      clear: "All clear",
+      backspace: "Backspace",
+      percent: "Percent",
+      divide: "Divide",
+      multiply: "Multiply",
+      subtract: "Minus",
+      add: "Plus",
+      sign: "Change sign",
+      point: "Decimal point",
+      equals: "Equals",
+    },
+    errors: { divisionByZero: "Can’t divide by zero", overflow: "Number too large" },
+    history: "History",
+    keypad: "Keypad",
+    calculation: "{{expression}} = {{result}}",
+    clearHistory: "Clear history",
+    emptyHistory: { title: "No history", message: "Your calculations will appear here." },
+  },
+
+  notes: {
+    create: "New note",
+    delete: "Delete note",
+    deleted: "Note deleted",
+    titleField: "Title",
+    bodyField: "Note",
+    bodyPlaceholder: "Start writing",
+    editedAt: "Edited {{time}}",
+    empty: { title: "No notes yet", message: "Tap the pencil to write your first one." },
+    noMatches: { title: "No results", message: "Check the spelling, or try another word." },
+  },
+
+  reminders: {
+    create: "New reminder",
+    delete: "Delete reminder",
+    deleted: "Reminder deleted",
+    titleField: "Title",
+    detailsField: "Details",
+    groups: { overdue: "Overdue", today: "Today", upcoming: "Upcoming", completed: "Completed" },
+    clear: "Clear",
+    cleared: "Completed reminders cleared",
+    empty: { title: "Nothing to do", message: "Add a reminder and it will show up here." },
+    date: "Date",
+    time: "Time",
+    notSet: "None",
+    removeDate: "Remove date",
+    removeTime: "Remove time",
+    tomorrow: "Tomorrow",
+    nextWeek: "Next week",
+    dayAndTime: "{{day}}, {{time}}",
+    previousMonth: "Previous month",
+    nextMonth: "Next month",
+    hour: { increase: "One hour later", decrease: "One hour earlier" },
+    minute: { increase: "Five minutes later", decrease: "Five minutes earlier" },
+  },
+
+  sketch: {
+    canvas: "Drawing area",
+    blank: { title: "A blank page", message: "Draw with your finger. It saves as you go." },
+    redo: "Redo",
+    pen: "Pen",
+    eraser: "Eraser",
+    clear: "Clear page",
+    colors: {
+      ink: "Ink",
+      red: "Red",
+      orange: "Orange",
+      green: "Green",
+      blue: "Blue",
+      purple: "Purple",
+    },
+    widths: { thin: "Thin", medium: "Medium", thick: "Thick" },
+    gallery: "Sketches",
+    create: "New sketch",
+    thumbnail: "Sketch from {{time}}",
+    delete: "Delete sketch",
+    deleted: "Sketch deleted",
+    empty: { title: "No sketches yet", message: "Everything you draw is kept here." },
+  },
+} as const
