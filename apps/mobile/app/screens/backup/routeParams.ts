@@ -1,1 +1,1 @@
-export type BackupRouteParams = { Backup: undefined; Restore: undefined }
+export type BackupRouteParams = { Backup: undefined; RecoveryKey: undefined; Restore: undefined }

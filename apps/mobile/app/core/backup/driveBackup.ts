@@ -1,0 +1,99 @@
+import type { BackupStore, StoredArchive } from "@/services/backupProvider"
+
+import { type ArchiveStream, streamArchive } from "./archive/streamArchive"
+import { type BackupState, getBackupState, updateBackupState } from "./backupState"
+import { runWithDriveStore } from "./driveAccount"
+import { BackupError, type BackupFailure, catchBackupFailure } from "./failures"
+import type { JobOptions } from "../async/job"
+import { generateId } from "../crypto/primitives"
+import type { VaultContext } from "../session/context"
+
+export type DriveBackupResult = { status: "uploaded"; isPreviousDeleted: boolean } | BackupFailure
+
+/**
+ * Uploads an archive encrypted under `pin`, which the caller has confirmed. The vault's previous
+ * archive is deleted only after the new one is confirmed and recorded.
+ */
+export function backUpToDrive(
+  vault: VaultContext,
+  pin: string,
+  { signal, onProgress }: JobOptions = {},
+): Promise<DriveBackupResult> {
+  return runWithDriveStore(vault, async (store) => {
+    const state = await getBackupState(vault)
+    const { recoveryKey } = state
+    const archiveName = state.archiveName ?? generateId(vault.services.sodium)
+    // Stored first, so that an upload which outlives a killed process is still known as this vault's.
+    await updateBackupState(vault, { archiveName })
+    const previousArchives = await listOwnArchives(store, state, signal)
+
+    const archive = await streamArchive(vault, { pin, recoveryKey, signal }, (stream) =>
+      uploadStream(store, archiveName, stream, onProgress),
+    )
+    await updateBackupState(vault, {
+      driveBackup: { ...archive, recoveryKey, needsEarlierPin: false },
+    })
+
+    const failure = await catchBackupFailure(() => deleteArchives(vault, store, previousArchives))
+    return { status: "uploaded", isPreviousDeleted: failure === undefined }
+  })
+}
+
+/** Deletes this vault's archives, and no others. */
+export function deleteDriveBackup(
+  vault: VaultContext,
+): Promise<{ status: "deleted" } | BackupFailure> {
+  return runWithDriveStore(vault, async (store) => {
+    const archives = await listOwnArchives(store, await getBackupState(vault), vault.signal)
+    // The backup may be in another Google account, so it must not be reported as deleted.
+    if (archives.length === 0) return { status: "archiveMissing" }
+    await deleteArchives(vault, store, archives)
+    await updateBackupState(vault, { driveBackup: null })
+    return { status: "deleted" }
+  })
+}
+
+/** Returns the id of the recorded backup if the account is reachable and does not hold it. */
+export async function findMissingArchiveId(vault: VaultContext): Promise<string | null> {
+  const { driveBackup } = await getBackupState(vault)
+  if (!driveBackup) return null
+  const result = await runWithDriveStore(vault, (store) =>
+    store.getLatestArchive(driveBackup.name, vault.signal),
+  )
+  return result === null ? driveBackup.id : null
+}
+
+async function uploadStream(
+  store: BackupStore,
+  name: string,
+  { chunks, createdAt, sizeBytes, signal }: ArchiveStream,
+  onProgress: JobOptions["onProgress"],
+): Promise<StoredArchive & { createdAt: number }> {
+  const reportProgress = (completedBytes: number): void =>
+    onProgress?.({ completedBytes, totalBytes: sizeBytes })
+  reportProgress(0)
+  const upload = { name, sizeBytes, chunks, onProgress: reportProgress }
+  const archive = await store.uploadArchive(upload, signal)
+  if (archive.sizeBytes !== sizeBytes) {
+    await store.deleteArchive(archive.id, signal)
+    throw new BackupError({ status: "unavailable" })
+  }
+  return { ...archive, createdAt }
+}
+
+async function listOwnArchives(
+  store: BackupStore,
+  { archiveName, inheritedArchiveId }: BackupState,
+  signal: AbortSignal | undefined,
+): Promise<StoredArchive[]> {
+  const archives = await store.listArchives(signal)
+  return archives.filter(({ id, name }) => name === archiveName || id === inheritedArchiveId)
+}
+
+async function deleteArchives(
+  { signal }: VaultContext,
+  store: BackupStore,
+  archives: StoredArchive[],
+): Promise<void> {
+  for (const { id } of archives) await store.deleteArchive(id, signal)
+}
