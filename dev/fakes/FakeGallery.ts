@@ -14,6 +14,7 @@ import {
   type MediaKind,
   type PickedMedia,
 } from "@/services/gallery"
+import type { Unsubscribe } from "@/services/subscription"
 
 import { copyToCache } from "./copyToCache"
 import type { FakeSystem } from "./FakeSystem"
@@ -103,6 +104,10 @@ export class FakeGallery implements Gallery {
 
   async extendAccess(): Promise<void> {
     await this.system.requestPermission("gallery")
+  }
+
+  subscribe(listener: () => void): Unsubscribe {
+    return this.index.store.subscribe(listener)
   }
 
   async openPicker({

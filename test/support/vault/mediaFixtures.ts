@@ -2,7 +2,7 @@ import type { VaultContext } from "@/core/session/context"
 import { getFilesDirectory } from "@/core/storage/paths"
 import { createAlbum } from "@/core/vault/albumCommands"
 import { importMedia, type ImportResult, type SourceResult } from "@/core/vault/import/importMedia"
-import type { MediaSource } from "@/core/vault/import/mediaSource"
+import { createAssetSource } from "@/core/vault/import/mediaSource"
 import { findActiveItems, iterateAlbumItems } from "@/core/vault/itemQueries"
 import { forgetOriginals } from "@/core/vault/originals/remainingOriginals"
 import type { VaultItem } from "@/core/vault/tables"
@@ -35,10 +35,6 @@ export async function addAssets(services: TestServices, list: AssetList): Promis
   return assets
 }
 
-export function createAssetSources(assets: GalleryAsset[]): MediaSource[] {
-  return assets.map(({ id, fileName }) => ({ type: "asset", assetId: id, fileName }))
-}
-
 export function getSourceResults(result: ImportResult): SourceResult[] {
   if (result.status !== "finished") throw new Error(`importMedia returned status=${result.status}`)
   return result.results
@@ -51,7 +47,7 @@ export async function importNewAssets(
   list: AssetList,
 ) {
   const assets = await addAssets(services, list)
-  const results = getSourceResults(await importMedia(vault, albumId, createAssetSources(assets)))
+  const results = getSourceResults(await importMedia(vault, albumId, assets.map(createAssetSource)))
   const itemIds = results.flatMap((result) => ("itemId" in result ? result.itemId : []))
   return { assets, itemIds, items: await findActiveItems(vault, itemIds) }
 }

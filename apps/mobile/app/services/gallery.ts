@@ -1,4 +1,5 @@
 import type { PickedFile } from "./documentPicker"
+import type { Unsubscribe } from "./subscription"
 
 /** Android rejects a larger deletion request. */
 export const MAX_DELETION_COUNT = 2000
@@ -31,8 +32,10 @@ export interface Gallery {
   getAccess(): Promise<GalleryAccess>
   /** Shows the permission prompt if it has not been answered yet. */
   requestAccess(): Promise<GalleryAccess>
-  /** Lets the user change which assets limited access covers. */
+  /** Lets the user change which assets limited access covers. iOS resolves before the choice. */
   extendAccess(): Promise<void>
+  /** Reports every change to the assets that the app can see. */
+  subscribe(listener: () => void): Unsubscribe
   /** Needs no permission. Returns temporary copies, or none when the user cancels. */
   openPicker(options: { kinds: MediaKind[]; maxCount?: number }): Promise<PickedMedia[]>
   /** Newest first. */

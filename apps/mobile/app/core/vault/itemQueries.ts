@@ -55,15 +55,14 @@ export async function* iterateAlbumItems(
   } while (cursor)
 }
 
-export function listItemIds(vault: VaultContext, collection: ItemCollection): Promise<string[]> {
-  return selectItemIds(vault, matchCollection(collection))
-}
-
-export async function selectItemIds(
+export async function listItemIds(
   { database }: VaultContext,
-  condition: SQL | undefined,
+  collection: ItemCollection,
 ): Promise<string[]> {
-  const rows = await database.queries.select({ id: items.id }).from(items).where(condition)
+  const rows = await database.queries
+    .select({ id: items.id })
+    .from(items)
+    .where(matchCollection(collection))
   return rows.map(({ id }) => id)
 }
 

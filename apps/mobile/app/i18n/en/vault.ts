@@ -3,7 +3,9 @@ export const vault = {
   itemCount_other: "{{count, number}} items",
   position: "{{position, number}} of {{total, number}}",
   preparing: "Getting ready",
-  moreFiles: "and {{count, number}} more",
+  showMore: "Show more",
+  gifBadge: "GIF",
+  lockVault: "Lock vault",
 
   home: {
     albums: "Albums",
@@ -13,6 +15,9 @@ export const vault = {
   },
 
   album: {
+    summary_zero: "No items",
+    summary_one: "1 item · {{size}}",
+    summary_other: "{{count, number}} items · {{size}}",
     new: "New album",
     create: "Create",
     rename: "Rename album",
@@ -56,8 +61,7 @@ export const vault = {
     fromFiles: "From files",
     fromFilesHint: "Keep an encrypted copy of a file",
     progressTitle: "Hiding your items",
-    added_one: "1 item added",
-    added_other: "{{count, number}} items added",
+    fetching: "Fetching your selection",
     addedFromFiles_one: "1 item added. The original is still in your files.",
     addedFromFiles_other: "{{count, number}} items added. The originals are still in your files.",
     noSpaceTitle: "Not enough free space",
@@ -90,7 +94,7 @@ export const vault = {
 
   gallery: {
     title: "Gallery",
-    hide_zero: "Hide",
+    hint: "Tap or slide to pick",
     hide_one: "Hide 1 item",
     hide_other: "Hide {{count, number}} items",
     emptyTitle: "No photos or videos",
@@ -106,7 +110,10 @@ export const vault = {
     message_one: "The original is still in your gallery. Delete it there to finish hiding it.",
     message_other:
       "The originals are still in your gallery. Delete them there to finish hiding them.",
-    verified: "Every copy was read back and checked",
+    verified: {
+      import: "Every copy was read back and checked",
+      notice: "Each copy is checked again before its original is deleted",
+    },
     duplicates_one: "1 was already in your vault, so it wasn’t added twice",
     duplicates_other: "{{count, number}} were already in your vault, so they weren’t added twice",
     extraContent_one:
@@ -188,10 +195,10 @@ export const vault = {
       "They move to Recently deleted, and are erased for good after {{dayCount}} days.",
     done_one: "1 item deleted",
     done_other: "{{count, number}} items deleted",
-    restore: "Restore",
+    restore: { selected: "Restore", all: "Restore all" },
     restored_one: "1 item restored",
     restored_other: "{{count, number}} items restored",
-    purge: "Delete now",
+    purge: { selected: "Delete now", all: "Delete all now" },
     purgeTitle_one: "Erase this item for good?",
     purgeTitle_other: "Erase {{count, number}} items for good?",
     purgeMessage: "This can’t be undone.",

@@ -1,6 +1,6 @@
 import type { PickedFile } from "@/services/documentPicker"
 import type { FileSystem } from "@/services/fileSystem"
-import type { PickedMedia } from "@/services/gallery"
+import type { GalleryAsset, PickedMedia } from "@/services/gallery"
 
 export type MediaSource =
   /** A gallery asset, read where it is. */
@@ -9,6 +9,10 @@ export type MediaSource =
   | { type: "pickerCopy"; file: PickedMedia }
   /** A file that has no original in the gallery. */
   | { type: "file"; file: PickedFile }
+
+export function createAssetSource({ id, fileName }: GalleryAsset): MediaSource {
+  return { type: "asset", assetId: id, fileName }
+}
 
 /** A `content://` URI is the user's own document. Any other picked file is a temporary copy. */
 export function isDocumentUri(uri: string): boolean {

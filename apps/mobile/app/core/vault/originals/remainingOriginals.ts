@@ -4,20 +4,33 @@ import { checkOriginalMetadata } from "./checkOriginal"
 import { iterateInTimeSlices } from "../../async/job"
 import type { VaultContext } from "../../session/context"
 import { updateItems } from "../itemCommands"
-import { findActiveItems, selectItemIds } from "../itemQueries"
+import { findActiveItems } from "../itemQueries"
 import { items, type VaultItem } from "../tables"
 
 const REFRESH_PAGE_SIZE = 100
 
 const hasRemainingOriginal = and(eq(items.hasOriginal, true), isNull(items.deletedAt))
 
-/** Lists the items whose original is still in the gallery: in one album, or in all for null. */
-export function listItemIdsWithOriginal(
+export type OriginalsScope = "all" | { albumId: string } | { itemIds: string[] }
+
+export interface OriginalsSummary {
+  itemIds: string[]
+  /** In the order of `itemIds`. */
+  thumbnailFileIds: (string | null)[]
+  extraContentCount: number
+}
+
+/** Describes the items in `scope` whose original is still in the gallery. */
+export async function summarizeOriginals(
   vault: VaultContext,
-  albumId: string | null,
-): Promise<string[]> {
-  const isInAlbum = albumId === null ? undefined : eq(items.albumId, albumId)
-  return selectItemIds(vault, and(hasRemainingOriginal, isInAlbum))
+  scope: OriginalsScope,
+): Promise<OriginalsSummary> {
+  const rows = await selectSummaryRows(vault, scope)
+  return {
+    itemIds: rows.map(({ id }) => id),
+    thumbnailFileIds: rows.map(({ thumbnailFileId }) => thumbnailFileId),
+    extraContentCount: rows.filter(({ hasExtraContent }) => hasExtraContent).length,
+  }
 }
 
 export async function findItemsWithOriginal(
@@ -50,6 +63,19 @@ export async function forgetMissingOriginals(vault: VaultContext): Promise<void>
     await forgetOriginals(vault, missingIds)
     page = await listRefreshPage(vault, page.at(-1))
   }
+}
+
+function selectSummaryRows(
+  vault: VaultContext,
+  scope: OriginalsScope,
+): Promise<Pick<VaultItem, "id" | "thumbnailFileId" | "hasExtraContent">[]> {
+  if (scope !== "all" && "itemIds" in scope) return findItemsWithOriginal(vault, scope.itemIds)
+  const { id, thumbnailFileId, hasExtraContent } = items
+  const isInScope = scope === "all" ? undefined : eq(items.albumId, scope.albumId)
+  return vault.database.queries
+    .select({ id, thumbnailFileId, hasExtraContent })
+    .from(items)
+    .where(and(hasRemainingOriginal, isInScope))
 }
 
 function listRefreshPage({ database }: VaultContext, lastItem?: VaultItem): Promise<VaultItem[]> {
