@@ -1,0 +1,68 @@
+import type { FlashListRef } from "@shopify/flash-list"
+import { type RefObject, useEffect, useState } from "react"
+
+import { useAction } from "@/hooks/useAction"
+import { useVault } from "@/hooks/useVault"
+import { waitForPaint } from "@/hooks/waitForPaint"
+
+import type { HistoryItem } from "./historyItems"
+import { getLatestAnchor } from "./historyRange"
+import type { PagedHistory } from "./useHistory"
+
+const HIGHLIGHT_MS = 2000
+
+interface HistoryScrollParams {
+  contactId: string
+  history: PagedHistory
+  items: HistoryItem[]
+  listRef: RefObject<FlashListRef<HistoryItem> | null>
+}
+
+export interface HistoryScroller {
+  scrollToLatest: () => void
+  /** Loads the message first if necessary, and highlights it. */
+  scrollToMessage: (sequence: number) => void
+}
+
+interface HistoryScroll extends HistoryScroller {
+  isAtLatest: boolean
+  highlightedSequence: number | null
+  setIsAtEnd: (isAtEnd: boolean) => void
+}
+
+export function useHistoryScroll({
+  contactId,
+  history,
+  items,
+  listRef,
+}: HistoryScrollParams): HistoryScroll {
+  const vault = useVault()
+  const [isAtEnd, setIsAtEnd] = useState(true)
+  const [highlightedSequence, setHighlightedSequence] = useState<number | null>(null)
+  const hasNewer = history.loaded?.hasNewer
+  const isAtLatest = isAtEnd && hasNewer === false
+
+  useEffect(() => {
+    if (highlightedSequence === null) return undefined
+    return vault.services.clock.scheduleTimeout(() => setHighlightedSequence(null), HIGHLIGHT_MS)
+  }, [highlightedSequence, vault])
+
+  const { run: scrollToLatest } = useAction(async () => {
+    // At the end, the list follows new messages by itself.
+    if (isAtLatest) return
+    if (hasNewer) return history.jumpToAnchor(await getLatestAnchor(vault, contactId))
+    // A message that was just sent must be in the list before its end is measured.
+    await history.reloadRange()
+    await waitForPaint()
+    listRef.current?.scrollToEnd({ animated: true })
+  })
+
+  function scrollToMessage(sequence: number): void {
+    const index = items.findIndex((item) => item.type === "message" && item.sequence === sequence)
+    setHighlightedSequence(sequence)
+    if (index < 0) history.jumpToAnchor(sequence)
+    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true })
+  }
+
+  return { isAtLatest, highlightedSequence, setIsAtEnd, scrollToLatest, scrollToMessage }
+}
