@@ -47,11 +47,17 @@ export class PinThrottle {
     return { remainingMs: lockoutStartMs + lockoutMs - updatedAtMs, durationMs: lockoutMs }
   }
 
-  /** Stores a reboot or the end of a lockout, which would otherwise restart at each reading. */
+  /** Stores the progress of a lockout, so that a reboot does not restart one that has ended. */
   refreshLockout(): void {
     if (this.state.getValue().lockoutMs > 0) this.state.updateValue(this.getCurrentState())
   }
 
+  /** For an unlock without a PIN. */
+  resetFailedAttempts(): void {
+    this.state.updateValue(applyAttempt(this.getCurrentState(), "accepted"))
+  }
+
+  /** `checkPin` must not throw for a wrong PIN: an attempt that ends in an error is not counted. */
   runAttempt<Value>(
     checkPin: () => CheckResult<Value> | Promise<CheckResult<Value>>,
   ): Promise<PinResult<Value>> {
@@ -65,7 +71,13 @@ export class PinThrottle {
       const rejectedState = applyAttempt(initialState, "rejected")
       this.state.updateValue(rejectedState)
 
-      const result = await checkPin()
+      let result: CheckResult<Value>
+      try {
+        result = await checkPin()
+      } catch (error) {
+        this.state.updateValue(initialState)
+        throw error
+      }
       if (result.outcome === "rejected") {
         return { status: "wrongPin", remainingAttemptCount: countRemainingAttempts(rejectedState) }
       }

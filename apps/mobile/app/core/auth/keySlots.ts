@@ -42,7 +42,12 @@ export function generateVaultKeys(sodium: Sodium): VaultKeys {
   return { vaultId: generateId(sodium), masterKey: generateKey(sodium) }
 }
 
-export function deriveSlotId(sodium: Sodium, slotSeed: Uint8Array): string {
+export function eraseSlotKeys({ masterKey, slotSeed }: SlotContent): void {
+  masterKey.fill(0)
+  slotSeed.fill(0)
+}
+
+function deriveSlotId(sodium: Sodium, slotSeed: Uint8Array): string {
   return hex.encode(deriveSubkey(sodium, slotSeed, "slot-id"))
 }
 

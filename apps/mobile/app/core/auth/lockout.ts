@@ -41,11 +41,13 @@ export function countRemainingAttempts({ failedAttemptCount, tokenCount }: Locko
   return Math.max(0, Math.min(FIRST_LOCKOUT_ATTEMPT - failedAttemptCount, tokenCount + 1))
 }
 
-/** Refills the bucket and ends an expired lockout. A reboot restarts both timers. */
+/** Refills the bucket and ends an expired lockout. Both timers restart at a reboot. */
 export function advanceLockoutState(state: LockoutState, nowMs: number): LockoutState {
   const hasRebooted = nowMs < state.updatedAtMs
-  if (hasRebooted)
-    return { ...state, refilledAtMs: nowMs, lockoutStartMs: nowMs, updatedAtMs: nowMs }
+  if (hasRebooted) {
+    const stateAtBoot = { ...state, refilledAtMs: 0, lockoutStartMs: 0, updatedAtMs: 0 }
+    return advanceLockoutState(stateAtBoot, nowMs)
+  }
 
   const refillCount = Math.floor((nowMs - state.refilledAtMs) / TOKEN_REFILL_MS)
   const tokenCount = Math.min(state.tokenCount + refillCount, TOKEN_CAPACITY)

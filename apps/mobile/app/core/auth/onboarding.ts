@@ -1,47 +1,66 @@
 import type { Services } from "@/services/services"
 
+import { disableBiometricUnlock } from "./biometricUnlock"
 import { putSlot, type SlotContent, type SlotList, type VaultKeys } from "./keySlots"
 import { proposePin } from "./pinChecks"
 import type { PinResult } from "./PinThrottle"
 import { readSlotList, writeSlotList } from "./slotStorage"
-import { isVaultReferenced } from "./vaultDirectories"
+import { commitStagedVault, isVaultReferenced, stageVault } from "./vaultDirectories"
 import { generateKey, SALT_BYTES } from "../crypto/primitives"
 import type { DeviceContext } from "../session/context"
 
 /**
- * Stores `vaultKeys` under `pin`, and returns the slot to open.
+ * Stores a new vault under `pin`, and returns the slot to open. The vault is empty unless
+ * `stagedKeys` name one from `stageVault`.
  *
  * Onboarding also follows the wipe of a decoy, when other slots remain. A PIN that opens one of
  * those returns that slot; any other PIN takes the wiped decoy's position.
  */
-export async function completeOnboarding(
+export function completeOnboarding(
   device: DeviceContext,
   pin: string,
-  vaultKeys: VaultKeys,
+  stagedKeys?: VaultKeys,
 ): Promise<PinResult<SlotContent>> {
-  const { secureStorage, sodium } = device.services
-  const list = await loadUsableSlotList(device.services)
-  const result = await proposePin(device, list, pin)
-  if (result.status !== "accepted") return result
+  const { services } = device
+  return device.slotMutex.runExclusive(async () => {
+    const list = await loadUsableSlotList(device)
+    const result = await proposePin(device, list, pin)
+    if (result.status !== "accepted") return result
 
-  const slot = result.value.slot ?? {
-    ...vaultKeys,
-    slotSeed: list.vacantSlotSeed ?? generateKey(sodium),
-    isDecoy: list.slots.length > 0,
+    const { pinKey, slot: existingSlot } = result.value
+    const slot = existingSlot ?? (await createSlot(services, list, stagedKeys))
+    const newList = existingSlot ? list : putSlot(services.sodium, list, slot, pinKey)
+    pinKey.fill(0)
+    await writeSlotList(services.secureStorage, { ...newList, vacantSlotSeed: null })
+    if (!existingSlot) commitStagedVault(services)
+    return { status: "accepted", value: slot }
+  })
+}
+
+async function createSlot(
+  services: Services,
+  { slots, vacantSlotSeed }: SlotList,
+  stagedKeys: VaultKeys | undefined,
+): Promise<SlotContent> {
+  if (slots.length > 0 && !vacantSlotSeed) {
+    throw new Error("Onboarding is already complete: slots exist and vacantSlotSeed is null")
   }
-  const newList = result.value.slot ? list : putSlot(sodium, list, slot, result.value.pinKey)
-  await writeSlotList(secureStorage, { ...newList, vacantSlotSeed: null })
-  return { status: "accepted", value: slot }
+  const { sodium } = services
+  return {
+    ...(stagedKeys ?? (await stageVault(services, async () => generateKey(sodium)))),
+    slotSeed: vacantSlotSeed ?? generateKey(sodium),
+    isDecoy: vacantSlotSeed !== null,
+  }
 }
 
 /** The iOS keychain outlives an uninstall, so stored slots count only if a vault of theirs exists. */
-async function loadUsableSlotList(services: Services): Promise<SlotList> {
-  const { biometrics, config, fileSystem, secureStorage, sodium } = services
+async function loadUsableSlotList(device: DeviceContext): Promise<SlotList> {
+  const { config, fileSystem, secureStorage, sodium } = device.services
   const storedList = await readSlotList(secureStorage)
   const vaultIds = await fileSystem.listDirectory(fileSystem.storageDirectory)
   if (storedList && vaultIds.some((id) => isVaultReferenced(storedList, id))) return storedList
 
-  await biometrics.deleteSecret()
+  await disableBiometricUnlock(device)
   return {
     version: 1,
     revision: storedList?.revision ?? 0,

@@ -1,7 +1,8 @@
-import { openSlot, type SlotContent, type SlotList } from "./keySlots"
+import { eraseSlotKeys, openSlot, type SlotContent, type SlotList } from "./keySlots"
 import { isValidPin } from "./pin"
 import type { PinResult } from "./PinThrottle"
 import { requireSlotList } from "./slotStorage"
+import { throwIfAborted } from "../async/abort"
 import { derivePasswordKey } from "../crypto/primitives"
 import type { DeviceContext, VaultContext } from "../session/context"
 
@@ -29,10 +30,12 @@ export async function checkUnlockPin(
 export async function confirmPin(vault: VaultContext, pin: string): Promise<PinResult<Uint8Array>> {
   const list = await requireSlotList(vault.services.secureStorage)
   return vault.throttle.runAttempt<Uint8Array>(() => {
+    throwIfAborted(vault.signal)
     const { slot, pinKey } = tryPin(vault, list, pin)
-    slot?.masterKey.fill(0)
-    const isOwnPin = slot?.vaultId === vault.slot.vaultId
-    return isOwnPin ? { outcome: "accepted", value: pinKey } : { outcome: "rejected" }
+    if (slot) eraseSlotKeys(slot)
+    if (slot?.vaultId === vault.slot.vaultId) return { outcome: "accepted", value: pinKey }
+    pinKey.fill(0)
+    return { outcome: "rejected" }
   })
 }
 
@@ -47,6 +50,11 @@ export function proposePin(
     outcome: "proposed",
     value: tryPin(device, list, pin),
   }))
+}
+
+export function eraseTrialKeys({ pinKey, slot }: PinTrial): void {
+  pinKey.fill(0)
+  if (slot) eraseSlotKeys(slot)
 }
 
 function tryPin({ services }: DeviceContext, list: SlotList, pin: string): PinTrial {

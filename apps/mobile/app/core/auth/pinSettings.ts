@@ -1,60 +1,115 @@
+import { disableBiometricUnlock, isBiometricUnlockEnabled } from "./biometricUnlock"
 import {
   deriveDecoySeed,
+  eraseSlotKeys,
   findSlotChain,
   generateVaultKeys,
   putSlot,
   removeSlots,
+  type SlotContent,
   type SlotList,
+  type VaultKeys,
 } from "./keySlots"
-import { proposePin } from "./pinChecks"
-import type { PinRefusal } from "./PinThrottle"
+import { eraseTrialKeys, proposePin } from "./pinChecks"
+import type { PinRefusal, PinResult } from "./PinThrottle"
 import { requireSlotList, writeSlotList } from "./slotStorage"
-import { deleteUnreferencedVaults } from "./vaultDirectories"
+import { commitStagedVault, deleteUnreferencedVaults } from "./vaultDirectories"
 import { throwIfAborted } from "../async/abort"
 import type { VaultContext } from "../session/context"
 
 export type NewPinResult = { status: "accepted" } | { status: "pinInUse" } | PinRefusal
 
 /** Encrypts the vault's slot under `newPin`. No media is touched. */
-export async function changePin(vault: VaultContext, newPin: string): Promise<NewPinResult> {
-  const { secureStorage, sodium } = vault.services
-  const list = await requireSlotList(secureStorage)
-  const result = await proposePin(vault, list, newPin)
-  if (result.status !== "accepted") return result
-  if (result.value.slot) return { status: "pinInUse" }
-
-  // Locking zeroes `vault.slot`; storing it after that would lose the master key.
-  throwIfAborted(vault.signal)
-  await writeSlotList(secureStorage, putSlot(sodium, list, vault.slot, result.value.pinKey))
-  return { status: "accepted" }
+export function changePin(vault: VaultContext, newPin: string): Promise<NewPinResult> {
+  return runWithSlotList(vault, async (list) => {
+    const result = await putSlotUnderNewPin(vault, list, vault.slot, newPin)
+    if (result.status !== "accepted") return result
+    await writeSlotList(vault.services.secureStorage, result.value)
+    return { status: "accepted" }
+  })
 }
 
-export async function hasDecoy(vault: VaultContext): Promise<boolean> {
-  return findDecoySlotIds(vault, await requireSlotList(vault.services.secureStorage)).length > 0
+/** Points the vault's slot at a staged vault, keeping its PIN and its decoys. */
+export function replaceSlotKeys(
+  vault: VaultContext,
+  stagedKeys: VaultKeys,
+  pinKey: Uint8Array,
+): Promise<{ slot: SlotContent; list: SlotList }> {
+  const { services } = vault
+  return runWithSlotList(vault, async (currentList) => {
+    const slot = { ...vault.slot, ...stagedKeys, slotSeed: vault.slot.slotSeed.slice() }
+    const list = putSlot(services.sodium, currentList, slot, pinKey)
+    if (isBiometricUnlockEnabled(vault)) await disableBiometricUnlock(vault)
+    await writeSlotList(services.secureStorage, list)
+    commitStagedVault(services)
+    return { slot, list }
+  })
 }
 
-/** Creates an empty decoy vault for `pin`, erasing the current decoy if there is one. */
-export async function setDecoyPin(vault: VaultContext, pin: string): Promise<NewPinResult> {
-  const { secureStorage, sodium } = vault.services
-  const fullList = await requireSlotList(secureStorage)
-  const list = removeSlots(fullList, findDecoySlotIds(vault, fullList))
-  const slotSeed = deriveDecoySeed(sodium, vault.slot.slotSeed)
+export function hasDecoy(vault: VaultContext): Promise<boolean> {
+  return runWithSlotList(vault, async (list) => findDecoySlotIds(vault, list).length > 0)
+}
+
+/**
+ * Creates an empty decoy vault for `pin`, erasing the current decoy if there is one. It turns
+ * notifications off, since "New message" beside an empty decoy would expose this vault.
+ */
+export function setDecoyPin(vault: VaultContext, pin: string): Promise<NewPinResult> {
+  const { sodium } = vault.services
+  return runWithSlotList(vault, async (fullList) => {
+    const list = removeSlots(fullList, findDecoySlotIds(vault, fullList))
+    const slotSeed = deriveDecoySeed(sodium, vault.slot.slotSeed)
+    const decoySlot = { ...generateVaultKeys(sodium), slotSeed, isDecoy: true }
+    const result = await putSlotUnderNewPin(vault, list, decoySlot, pin)
+    eraseSlotKeys(decoySlot)
+    if (result.status !== "accepted") return result
+
+    if (vault.settings.getValue().notificationsEnabled) {
+      await vault.settings.updateValue({ notificationsEnabled: false })
+    }
+    await commitDecoyChange(vault, result.value)
+    return { status: "accepted" }
+  })
+}
+
+export function removeDecoy(vault: VaultContext): Promise<void> {
+  return runWithSlotList(vault, (list) =>
+    commitDecoyChange(vault, removeSlots(list, findDecoySlotIds(vault, list))),
+  )
+}
+
+/** Calls `operation` with the current list, while the vault is open and no other update runs. */
+function runWithSlotList<Result>(
+  { services, signal, slotMutex }: VaultContext,
+  operation: (list: SlotList) => Promise<Result>,
+): Promise<Result> {
+  return slotMutex.runExclusive(async () => {
+    const list = await requireSlotList(services.secureStorage)
+    throwIfAborted(signal)
+    return operation(list)
+  })
+}
+
+async function putSlotUnderNewPin(
+  vault: VaultContext,
+  list: SlotList,
+  slot: SlotContent,
+  pin: string,
+): Promise<PinResult<SlotList> | { status: "pinInUse" }> {
   const result = await proposePin(vault, list, pin)
   if (result.status !== "accepted") return result
-  if (result.value.slot) return { status: "pinInUse" }
-
-  const decoySlot = { ...generateVaultKeys(sodium), slotSeed, isDecoy: true }
-  await commitDecoyChange(vault, putSlot(sodium, list, decoySlot, result.value.pinKey))
-  return { status: "accepted" }
+  const trial = result.value
+  try {
+    if (trial.slot) return { status: "pinInUse" }
+    // Locking zeroes `vault.slot`; storing it after that would lose the master key.
+    throwIfAborted(vault.signal)
+    return { status: "accepted", value: putSlot(vault.services.sodium, list, slot, trial.pinKey) }
+  } finally {
+    eraseTrialKeys(trial)
+  }
 }
 
-export async function removeDecoy(vault: VaultContext): Promise<void> {
-  const list = await requireSlotList(vault.services.secureStorage)
-  await commitDecoyChange(vault, removeSlots(list, findDecoySlotIds(vault, list)))
-}
-
-function findDecoySlotIds({ services, slot, signal }: VaultContext, list: SlotList): string[] {
-  throwIfAborted(signal)
+function findDecoySlotIds({ services, slot }: VaultContext, list: SlotList): string[] {
   return findSlotChain(services.sodium, list, deriveDecoySeed(services.sodium, slot.slotSeed))
 }
 
@@ -64,5 +119,6 @@ async function commitDecoyChange(
 ): Promise<void> {
   await writeSlotList(services.secureStorage, list)
   changes.emit(["decoy"])
-  await deleteUnreferencedVaults(services.fileSystem, list)
+  // The old decoy's key is already erased, and the next launch repeats a deletion that fails here.
+  await Promise.allSettled([deleteUnreferencedVaults(services.fileSystem, list)])
 }

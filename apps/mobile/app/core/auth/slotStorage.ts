@@ -27,7 +27,7 @@ export async function requireSlotList(storage: SecureStorage): Promise<SlotList>
   return list
 }
 
-/** Stores a changed copy of the current list as the next revision. */
+/** Stores a changed copy of the current list as the next revision. Hold `slotMutex` from the read. */
 export async function writeSlotList(storage: SecureStorage, list: SlotList): Promise<void> {
   const revision = list.revision + 1
   const text = serializeJson(slotListSchema, { ...list, revision })
@@ -41,8 +41,15 @@ export async function writeSlotList(storage: SecureStorage, list: SlotList): Pro
     await storage.deleteItem(getEntryName(revision))
     throw error
   }
-  // The change is committed. If the superseded entry stays, the next write replaces it.
-  await Promise.allSettled([storage.deleteItem(getEntryName(list.revision))])
+  await deleteSupersededSlotList(storage, revision)
+}
+
+/** The previous revision still opens with a replaced PIN. A failure is retried at each launch. */
+export async function deleteSupersededSlotList(
+  storage: SecureStorage,
+  currentRevision: number,
+): Promise<void> {
+  await Promise.allSettled([storage.deleteItem(getEntryName(currentRevision - 1))])
 }
 
 export async function deleteSlotList(storage: SecureStorage): Promise<void> {

@@ -2,10 +2,11 @@ import type { FileSystem } from "@/services/fileSystem"
 import type { Services } from "@/services/services"
 
 import type { SlotList, VaultKeys } from "./keySlots"
+import { readSlotList } from "./slotStorage"
 import { generateId } from "../crypto/primitives"
 import { getFilesDirectory, getVaultDirectory } from "../storage/paths"
 
-/** Tells an interrupted restore apart from a vault whose keys were lost. */
+/** Tells an interrupted onboarding or restore apart from a vault whose keys were lost. */
 const STAGED_VAULT_STORAGE_KEY = "stagedVaultId"
 
 export function isVaultReferenced(list: SlotList | null, vaultId: string): boolean {
@@ -28,9 +29,11 @@ export async function deleteUnreferencedVaults(
  * The directory is deleted on failure, or at the next launch unless a slot refers to it by then.
  */
 export async function stageVault(
-  { fileSystem, keyValueStorage, sodium }: Services,
+  services: Services,
   populateVault: (vaultId: string) => Promise<Uint8Array>,
 ): Promise<VaultKeys> {
+  const { fileSystem, keyValueStorage, secureStorage, sodium } = services
+  await deleteStagedVault(services, await readSlotList(secureStorage))
   const vaultId = generateId(sodium)
   keyValueStorage.setItem(STAGED_VAULT_STORAGE_KEY, vaultId)
   try {
@@ -39,6 +42,16 @@ export async function stageVault(
   } catch (error) {
     await fileSystem.deleteEntry(getVaultDirectory(fileSystem, vaultId))
     throw error
+  }
+}
+
+/** Call once a slot refers to the staged vault, so that missing keys never get it deleted. */
+export function commitStagedVault({ crashReporter, keyValueStorage }: Services): void {
+  try {
+    keyValueStorage.deleteItem(STAGED_VAULT_STORAGE_KEY)
+  } catch (error) {
+    // The slot is already written, so the caller must go on. The next launch deletes the marker.
+    crashReporter.reportError(error)
   }
 }
 

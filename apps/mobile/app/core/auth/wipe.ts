@@ -51,7 +51,7 @@ async function deleteSlots(
 }
 
 function deleteDeviceState(
-  { services, deviceSettings, throttle }: DeviceContext,
+  { services, biometricState, deviceSettings, throttle }: DeviceContext,
   retainedKeys: string[],
 ): void {
   const { keyValueStorage } = services
@@ -61,6 +61,7 @@ function deleteDeviceState(
   }
   keyValueStorage.deleteItem(PENDING_WIPE_STORAGE_KEY)
   keyValueStorage.compactFile()
+  biometricState.reloadValue()
   deviceSettings.reloadValue()
   throttle.state.reloadValue()
 }

@@ -39,13 +39,19 @@ export class AutoLock {
    */
   async runWithSystemUi<Result>(operation: () => Promise<Result>): Promise<Result> {
     this.enforceDeadline()
-    if (this.systemUiCount++ === 0) this.suspendedUntilMs = this.getNowMs() + MAX_SYSTEM_UI_MS
+    this.systemUiCount++
+    this.suspendedUntilMs = this.getNowMs() + MAX_SYSTEM_UI_MS
     try {
       return await operation()
     } finally {
       if (--this.systemUiCount === 0) this.endSuspension()
       this.enforceDeadline()
     }
+  }
+
+  /** For a vault that a system prompt unlocked, whose result can precede the `active` state. */
+  startReturnGrace(): void {
+    this.suspendedUntilMs = this.getNowMs() + RETURN_GRACE_MS
   }
 
   stopTimer(): void {

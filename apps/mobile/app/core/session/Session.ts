@@ -10,12 +10,14 @@ import type { DeviceContext } from "./context"
 import { DeferredResults } from "./DeferredResults"
 import { type LaunchStatus, recoverStorage } from "./launch"
 import { openVault, type UnlockedVault } from "./unlockedVault"
-import { throwIfAborted } from "../async/abort"
-import { generateVaultKeys, putSlot, type SlotContent, type VaultKeys } from "../auth/keySlots"
+import { AbortError, throwIfAborted } from "../async/abort"
+import { loadBiometricState } from "../auth/biometricState"
+import { resetFailedPrompts } from "../auth/biometricUnlock"
+import { eraseSlotKeys, type SlotContent, type VaultKeys } from "../auth/keySlots"
 import { completeOnboarding } from "../auth/onboarding"
 import { checkUnlockPin } from "../auth/pinChecks"
+import { replaceSlotKeys } from "../auth/pinSettings"
 import { type PinResult, PinThrottle } from "../auth/PinThrottle"
-import { requireSlotList, writeSlotList } from "../auth/slotStorage"
 import { deleteUnreferencedVaults } from "../auth/vaultDirectories"
 import { markPendingWipe } from "../auth/wipe"
 import { loadDeviceSettings } from "../settings/deviceSettings"
@@ -39,7 +41,9 @@ export class Session {
     this.device = {
       services,
       deviceSettings: loadDeviceSettings(services.keyValueStorage),
+      biometricState: loadBiometricState(services.keyValueStorage),
       throttle: new PinThrottle(services),
+      slotMutex: new Mutex(),
       deferredResults: new DeferredResults(),
     }
   }
@@ -62,7 +66,9 @@ export class Session {
     this.store.setState({ status: "starting", vault: null })
     try {
       this.device.throttle.refreshLockout()
-      const status = await this.mutex.runExclusive(() => recoverStorage(this.device))
+      const status = await this.mutex.runExclusive(() =>
+        this.device.slotMutex.runExclusive(() => recoverStorage(this.device)),
+      )
       this.store.setState({ status, vault: null })
     } catch (error) {
       this.services.crashReporter.reportError(error)
@@ -71,10 +77,7 @@ export class Session {
   }
 
   /** Completes onboarding with an empty vault, or with a restored one from `stageVault`. */
-  async createVault(
-    pin: string,
-    vaultKeys = generateVaultKeys(this.services.sodium),
-  ): Promise<PinResult<UnlockedVault>> {
+  async createVault(pin: string, vaultKeys?: VaultKeys): Promise<PinResult<UnlockedVault>> {
     return this.unlockIfAccepted(await completeOnboarding(this.device, pin, vaultKeys))
   }
 
@@ -83,7 +86,10 @@ export class Session {
   }
 
   /** Opens a slot that a PIN check or the biometric entry has already produced. */
-  async unlockWithSlot(slot: SlotContent): Promise<UnlockedVault> {
+  async unlockWithSlot(
+    slot: SlotContent,
+    { isAfterSystemUi = false } = {},
+  ): Promise<UnlockedVault> {
     const { appLifecycle, crashReporter, display } = this.services
     return this.mutex.runExclusive(async () => {
       const { vault: currentVault } = this.store.getState()
@@ -91,13 +97,26 @@ export class Session {
       await display
         .setCaptureBlocked(true)
         .catch((error: unknown) => crashReporter.reportError(error))
+      resetFailedPrompts(this.device)
       const vault = await openVault(this.device, slot, () => this.lockVault())
       this.store.setState({ status: "unlocked", vault })
       runInBackground(vault, vault.files.deleteReleasedFiles())
       runInBackground(vault, vault.chat.start())
+      vault.panicShake.start()
       // The app may have left the foreground while the key was being derived.
-      vault.autoLock.handleLifecycleState(appLifecycle.getState())
+      const lifecycleState = appLifecycle.getState()
+      if (isAfterSystemUi && lifecycleState === "background") vault.autoLock.startReturnGrace()
+      vault.autoLock.handleLifecycleState(lifecycleState)
       return vault
+    })
+  }
+
+  /** Leads to Lock instead of opening `slot`, unless its vault is already being opened. */
+  async discardSlot(slot: SlotContent): Promise<void> {
+    await this.mutex.runExclusive(() => {
+      if (this.store.getState().vault) return
+      eraseSlotKeys(slot)
+      this.store.setState({ status: "locked", vault: null })
     })
   }
 
@@ -112,13 +131,8 @@ export class Session {
     vaultKeys: VaultKeys,
     pinKey: Uint8Array,
   ): Promise<UnlockedVault> {
-    const { biometrics, fileSystem, secureStorage, sodium } = this.services
-    await biometrics.deleteSecret()
-    const currentList = await requireSlotList(secureStorage)
-    throwIfAborted(vault.signal)
-    const slot = { ...vault.slot, ...vaultKeys, slotSeed: vault.slot.slotSeed.slice() }
-    const list = putSlot(sodium, currentList, slot, pinKey)
-    await writeSlotList(secureStorage, list)
+    const { fileSystem } = this.services
+    const { slot, list } = await replaceSlotKeys(vault, vaultKeys, pinKey)
     // A vault that locked meanwhile stays locked; the next launch deletes the replaced directory.
     throwIfAborted(vault.signal)
 
@@ -132,10 +146,20 @@ export class Session {
     }
   }
 
-  /** Emergency clear. With no vault open it erases everything, which resets `keysMissing`. */
+  /** Emergency clear: erases the open vault and its decoys. Rejects if it has locked. */
   async wipeVault(): Promise<void> {
-    markPendingWipe(this.services, this.store.getState().vault?.slot ?? null)
+    const { vault } = this.store.getState()
+    if (!vault) throw new AbortError()
+    markPendingWipe(this.services, vault.slot)
     this.closeVault("starting")
+    await this.loadStorage()
+  }
+
+  /** Erases vault files whose keys are missing, which leads to onboarding. */
+  async resetStorage(): Promise<void> {
+    const { status } = this.store.getState()
+    if (status !== "keysMissing") throw new Error(`status must be keysMissing, received ${status}`)
+    markPendingWipe(this.services, null)
     await this.loadStorage()
   }
 

@@ -1,8 +1,11 @@
+import type { Mutex } from "async-mutex"
+
 import type { Services } from "@/services/services"
 
 import type { AutoLock } from "./AutoLock"
 import type { DeferredResults } from "./DeferredResults"
 import type { Emitter } from "../async/Emitter"
+import type { BiometricState } from "../auth/biometricState"
 import type { SlotContent } from "../auth/keySlots"
 import type { PinThrottle } from "../auth/PinThrottle"
 import type { DeviceSettings } from "../settings/deviceSettings"
@@ -21,7 +24,10 @@ export type ChangeKey = readonly [ChangeTopic, ...(string | number | boolean | n
 export interface DeviceContext {
   services: Services
   deviceSettings: PersistedValue<DeviceSettings>
+  biometricState: PersistedValue<BiometricState>
   throttle: PinThrottle
+  /** Held from reading the key slot list until its next revision is written. */
+  slotMutex: Mutex
   deferredResults: DeferredResults
 }
 

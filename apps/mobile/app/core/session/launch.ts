@@ -1,5 +1,5 @@
 import type { DeviceContext } from "./context"
-import { readSlotList } from "../auth/slotStorage"
+import { deleteSupersededSlotList, readSlotList } from "../auth/slotStorage"
 import {
   deleteStagedVault,
   deleteUnreferencedVaults,
@@ -23,8 +23,9 @@ export async function recoverStorage(device: DeviceContext): Promise<LaunchStatu
   const vaultIds = await fileSystem.listDirectory(fileSystem.storageDirectory)
 
   if (vaultIds.length === 0) return "onboarding"
-  if (!vaultIds.some((vaultId) => isVaultReferenced(list, vaultId))) return "keysMissing"
+  if (!list || !vaultIds.some((id) => isVaultReferenced(list, id))) return "keysMissing"
 
+  await deleteSupersededSlotList(secureStorage, list.revision)
   await deleteUnreferencedVaults(fileSystem, list)
-  return list?.vacantSlotSeed ? "onboarding" : "locked"
+  return list.vacantSlotSeed ? "onboarding" : "locked"
 }

@@ -1,7 +1,9 @@
+import { AbortError } from "../async/abort"
 import { Emitter } from "../async/Emitter"
-import type { SlotContent } from "../auth/keySlots"
+import { eraseSlotKeys, type SlotContent } from "../auth/keySlots"
 import { ChatClient } from "../chat/ChatClient"
 import { deriveSubkey } from "../crypto/primitives"
+import { PanicShake } from "../panic/PanicShake"
 import { loadVaultSettings } from "../settings/vaultSettings"
 import { releasePendingFiles } from "../storage/fileRecords"
 import { FileStore } from "../storage/FileStore"
@@ -14,6 +16,7 @@ import type { ChangeKey, DeviceContext, VaultContext } from "./context"
 
 export interface UnlockedVault extends VaultContext {
   chat: ChatClient
+  panicShake: PanicShake
   /** Aborts the vault's work and zeroes its keys at once, then releases what it holds. */
   close: () => Promise<void>
 }
@@ -24,6 +27,8 @@ export async function openVault(
   slot: SlotContent,
   lockVault: () => void,
 ): Promise<UnlockedVault> {
+  // A new database under an erased key could never be opened with the real one.
+  if (slot.masterKey.every((byte) => byte === 0)) throw new AbortError()
   const { services } = device
   const { fileSystem, clock, display } = services
   const directory = getFilesDirectory(fileSystem, slot.vaultId)
@@ -39,12 +44,12 @@ export async function openVault(
 
   async function closeVault(): Promise<void> {
     controller.abort()
-    for (const key of [fileKey, slot.masterKey, slot.slotSeed]) key.fill(0)
-    await Promise.all([
-      clearTemporaryFiles(fileSystem),
-      display.clearImageCaches(),
-      database.close(),
-    ])
+    fileKey.fill(0)
+    eraseSlotKeys(slot)
+    const steps = [clearTemporaryFiles(fileSystem), display.clearImageCaches(), database.close()]
+    // The next unlock or a wipe follows this promise, so it rejects only once every step is over.
+    await Promise.allSettled(steps)
+    await Promise.all(steps)
   }
 
   try {
@@ -62,7 +67,8 @@ export async function openVault(
       autoLock: new AutoLock({ clock, getDelayMs, lockVault }),
       changes: new Emitter<ChangeKey>(),
     }
-    return { ...context, chat: new ChatClient(context), close: closeVault }
+    const panicShake = new PanicShake(context, lockVault)
+    return { ...context, chat: new ChatClient(context), panicShake, close: closeVault }
   } catch (error) {
     await closeVault()
     throw error

@@ -5,12 +5,15 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import { settings } from "../storage/tables"
 import type { VaultDatabase } from "../storage/VaultDatabase"
 
+export const AUTO_LOCK_DELAYS_SEC = [0, 30, 60, 300]
+
+/** In g, with gravity removed. */
+export const SHAKE_THRESHOLDS = { light: 1.8, firm: 2.5, hard: 3.2 }
+
 const vaultSettingsSchema = z.object({
   autoLockSec: z.number().default(0),
-  biometricEnabled: z.boolean().default(false),
   panicShake: z.boolean().default(true),
-  /** In g, with gravity removed. */
-  shakeThreshold: z.number().default(2.5),
+  shakeThreshold: z.number().default(SHAKE_THRESHOLDS.firm),
   sendReadReceipts: z.boolean().default(true),
   sendTyping: z.boolean().default(true),
   sharePresence: z.boolean().default(true),
