@@ -39,10 +39,10 @@ async function createPairWithMessage(text = "original") {
 /** Returns the undelivered envelopes of a message, its two edits and its delete. */
 async function captureMessageHistory({ relay, alice }: ChatPair) {
   const interception = interceptEnvelopes(relay)
-  const id = await alice.sendText("secret 0")
+  const id = await alice.sendText("confidential 0")
   for (const editCount of [1, 2]) {
     await interception.waitForCount(editCount)
-    await editMessage(alice.vault, alice.getKey(id), `secret ${editCount}`)
+    await editMessage(alice.vault, alice.getKey(id), `confidential ${editCount}`)
   }
   await interception.waitForCount(3)
   await deleteForEveryone(alice.vault, alice.getKey(id))
@@ -82,7 +82,7 @@ describe("editMessage", () => {
     )
     await pair.bob.waitForMessage(await pair.alice.sendText("next"))
 
-    expect(await pair.bob.listTexts()).toEqual(["secret 2", "next"])
+    expect(await pair.bob.listTexts()).toEqual(["confidential 2", "next"])
   })
 
   it("refuses after 15 minutes", async () => {
@@ -109,7 +109,7 @@ describe("deleteForEveryone", () => {
 
     const expectedMessages = Array(24).fill({ deletedForAll: true, body: null })
     expect(await pair.bob.listMessages()).toMatchObject(expectedMessages)
-    expect(await readDatabaseText(pair.bob.vault.database.queries)).not.toContain("secret")
+    expect(await readDatabaseText(pair.bob.vault.database.queries)).not.toContain("confidential")
   })
 
   it("erases the edits of a message that never arrives", async () => {
@@ -122,13 +122,13 @@ describe("deleteForEveryone", () => {
     )
     await waitUntilSettled(pair)
 
-    expect(await readDatabaseText(pair.bob.vault.database.queries)).not.toContain("secret")
+    expect(await readDatabaseText(pair.bob.vault.database.queries)).not.toContain("confidential")
   })
 
   it.each(["alice", "bob"] as const)(
     "removes the text from quotes on %s's device",
     async (name) => {
-      const { pair, alice, bob, id, key } = await createPairWithMessage("secret")
+      const { pair, alice, bob, id, key } = await createPairWithMessage("confidential")
       const replyId = await bob.sendText("reply", id)
 
       await deleteForEveryone(alice.vault, key)
@@ -136,12 +136,14 @@ describe("deleteForEveryone", () => {
 
       const reply = await pair[name].getMessage(replyId)
       expect(reply?.quote).toMatchObject({ id, deletedForAll: true, body: null })
-      expect(await readDatabaseText(pair[name].vault.database.queries)).not.toContain("secret")
+      expect(await readDatabaseText(pair[name].vault.database.queries)).not.toContain(
+        "confidential",
+      )
     },
   )
 
   it.each(["alice", "bob"] as const)("removes the text from %s's chats list", async (name) => {
-    const { pair, alice, key } = await createPairWithMessage("secret")
+    const { pair, alice, key } = await createPairWithMessage("confidential")
 
     await deleteForEveryone(alice.vault, key)
     await waitUntilSettled(pair)
@@ -156,8 +158,8 @@ describe("deleteForEveryone", () => {
     const { relay, alice } = pair
     await alice.setOnline(false)
     clearTraffic(relay)
-    const key = alice.getKey(await alice.sendText("secret"))
-    await editMessage(alice.vault, key, "edited secret")
+    const key = alice.getKey(await alice.sendText("confidential"))
+    await editMessage(alice.vault, key, "edited confidential")
 
     await deleteForEveryone(alice.vault, key)
     await alice.setOnline(true)

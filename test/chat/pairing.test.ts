@@ -60,6 +60,18 @@ describe("pairing", () => {
     await alice.waitForMessage(id, { body: "Are you there?" })
   })
 
+  it("lets the inviter write before the redeemer's ratchet start arrives", async () => {
+    const { relay, alice, bob } = await createUnpairedDevices()
+    const invite = await createOpenInvite(alice)
+    const interception = interceptEnvelopes(relay)
+    await redeemOpenInvite(bob, invite)
+    const [pairingEnvelope] = await interception.releaseEnvelopes(2)
+    await injectEnvelopes(relay, [pairingEnvelope])
+    await waitForRedemption(alice, invite)
+
+    await bob.waitForMessage(await alice.sendText("hello"), { body: "hello" })
+  })
+
   it("yields one chat when two devices redeem each other's codes at once", async () => {
     const pair = await createUnpairedDevices()
     const { relay, alice, bob } = pair

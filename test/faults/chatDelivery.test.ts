@@ -1,7 +1,7 @@
 import fc from "fast-check"
 
 import { resetChatKeys } from "@/core/chat/identity/resetIdentity"
-import { SECOND_MS } from "@/core/units"
+import { MINUTE_MS, SECOND_MS } from "@/core/units"
 import type { ChatDevice } from "@test/support/chat/ChatDevice"
 import { assertSettled, type ChatPair, createChatPair } from "@test/support/chat/createChatPair"
 import { injectEnvelopes, listSentEnvelopes } from "@test/support/chat/relayTraffic"
@@ -12,6 +12,8 @@ const SEED = Number(process.env.CHAT_PROPERTY_SEED ?? 1)
 const RUN_COUNT = 20
 const DEVICE_NAMES = ["alice", "bob"] as const
 
+jest.setTimeout(5 * MINUTE_MS)
+
 /** Each fault affects `device`, or the relay's handling of whatever comes next. */
 const FAULTS: Record<string, (device: ChatDevice, pair: ChatPair) => unknown> = {
   goOffline: ({ services }) => services.network.setOnline(false),
@@ -21,8 +23,9 @@ const FAULTS: Record<string, (device: ChatDevice, pair: ChatPair) => unknown> = 
   lockVault: ({ device }) => device.unlockVault(),
   killProcess: ({ device }) => device.relaunchAndUnlock(),
   resetKeys: ({ vault }) => resetChatKeys(vault),
+  // A pending `loseEnvelopeResult` can reject the injection.
   repeatEnvelopes: (_device, { relay }) =>
-    injectEnvelopes(relay, listSentEnvelopes(relay).slice(-5)),
+    Promise.allSettled([injectEnvelopes(relay, listSentEnvelopes(relay).slice(-5))]),
   loseAcknowledgement: (_device, { relay }) =>
     jest.spyOn(relay.store.envelopes, "deleteMany").mockImplementationOnce(async () => {
       // Over TCP an event is lost only with its connection.

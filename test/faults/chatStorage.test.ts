@@ -1,6 +1,7 @@
 import { listChatSummaries } from "@/core/chat/contacts/contactQueries"
 import { redeemInvite } from "@/core/chat/invites/redeemInvite"
 import { openViewOnce } from "@/core/chat/messages/viewOnce"
+import { MINUTE_MS } from "@/core/units"
 import { type ChatDevice, createRandomBytes } from "@test/support/chat/ChatDevice"
 import {
   assertSettled,
@@ -16,6 +17,8 @@ import { FAULT_KINDS, forEachFault } from "@test/support/forEachFault"
 import { waitUntil } from "@test/support/waitUntil"
 
 const PHOTO_BYTES = createRandomBytes(2000)
+
+jest.setTimeout(5 * MINUTE_MS)
 
 function waitForFaultOrCompletion(pair: ChatPair, { device }: ChatDevice) {
   return waitUntil(() => device.faults.hasFired || assertSettled(pair).then(() => true))

@@ -80,7 +80,7 @@ export class Outbox {
     if (!device) return null
     return runChatTransaction(this.vault, async (transaction) => {
       const { queries, sendReadReceipts } = transaction
-      const isQueued = eq(outbox.state, "queued")
+      const isSendable = and(eq(outbox.state, "queued"), eq(chatContacts.disconnected, false))
       // The switch also withdraws the receipts that were queued while it was on.
       if (!sendReadReceipts)
         await queries.delete(outbox).where(inArray(outbox.type, READ_RECEIPT_TYPES))
@@ -88,7 +88,7 @@ export class Outbox {
         .select({ row: outbox, contact: chatContacts })
         .from(outbox)
         .innerJoin(chatContacts, eq(chatContacts.id, outbox.contactId))
-        .where(and(isQueued, notInArray(outbox.contactId, skippedContactIds)))
+        .where(and(isSendable, notInArray(outbox.contactId, skippedContactIds)))
         .orderBy(outbox.sequence)
         .limit(1)
       if (!next) return null

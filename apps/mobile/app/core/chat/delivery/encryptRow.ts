@@ -1,7 +1,7 @@
 import type { QueuedEnvelope } from "@alcove/protocol"
-import { and, desc, eq, isNotNull } from "drizzle-orm"
+import { eq } from "drizzle-orm"
 
-import { matchRatchetKey } from "./ratchetRows"
+import { listUsableRatchets, matchRatchetKey, startRatchet } from "./ratchetRows"
 import { encodeUtf8, parseJson, serializeJson } from "../../crypto/encoding"
 import type { Queries } from "../../storage/VaultDatabase"
 import type { ChatTransaction } from "../chatTransaction"
@@ -26,17 +26,23 @@ const ENVELOPE_KINDS: Record<OutboxRow["type"], QueuedEnvelope["kind"]> = {
   viewed: "receipt",
 }
 
+interface AddressedRow {
+  row: OutboxRow
+  contact: ContactRow
+}
+
 /** Encrypts a row's current transmission, and stores it together with the advanced ratchet. */
 export async function encryptRow(
   transaction: ChatTransaction,
-  { row, contact }: { row: OutboxRow; contact: ContactRow },
+  target: AddressedRow,
   from: string,
 ): Promise<QueuedEnvelope> {
+  const { row, contact } = target
   const { queries, sodium, nowMs } = transaction
   const kind = ENVELOPE_KINDS[row.type]
   const route = { to: contact.relayUserId, from, msgId: row.msgId, kind, ts: nowMs }
   const payload = encodeUtf8(row.payload ?? (await serializeMessage(queries, row)))
-  const plaintext = row.inviteKey ? payload : await encryptFrame(transaction, row, payload)
+  const plaintext = row.inviteKey ? payload : await encryptFrame(transaction, target, payload)
   const envelope = encryptEnvelope(sodium, row.inviteKey ?? contact.sharedKey, route, plaintext)
   await queries
     .update(outbox)
@@ -46,15 +52,17 @@ export async function encryptRow(
 }
 
 async function encryptFrame(
-  { queries, sodium }: ChatTransaction,
-  row: OutboxRow,
+  transaction: ChatTransaction,
+  { row, contact }: AddressedRow,
   payload: Uint8Array,
 ): Promise<Uint8Array> {
-  const candidates = await queries
-    .select()
-    .from(ratchets)
-    .where(and(eq(ratchets.contactId, row.contactId), isNotNull(ratchets.state)))
-    .orderBy(ratchets.isRetired, desc(ratchets.recency))
+  const { queries, sodium } = transaction
+  let candidates = await listUsableRatchets(queries, contact.id)
+  if (candidates.length === 0) {
+    // An inviter has no ratchet until the redeemer's start arrives, which it may never do.
+    await startRatchet(transaction, contact)
+    candidates = await listUsableRatchets(queries, contact.id)
+  }
   // A start travels on the ratchet that it announces, even if the peer's has become current since.
   const ratchet = candidates.find(({ id }) => id === row.payloadId) ?? candidates[0]
   if (!ratchet?.state) throw new Error(`No ratchet for the outbox row at sequence=${row.sequence}`)

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, notInArray, type SQL, sql } from "drizzle-orm"
+import { and, desc, eq, isNotNull, type SQL, sql } from "drizzle-orm"
 
 import { enqueuePayload } from "./outboxRows"
 import { serializeJson } from "../../crypto/encoding"
@@ -65,18 +65,22 @@ export async function storeCurrentRatchet(
     .onConflictDoUpdate({ target: [ratchets.contactId, ratchets.id], set: values })
 }
 
+/** Returns the ratchets that still have their state, with the one to send on first. */
+export function listUsableRatchets(
+  queries: Queries,
+  contactId: string,
+): Promise<(typeof ratchets.$inferSelect)[]> {
+  return queries
+    .select()
+    .from(ratchets)
+    .where(and(eq(ratchets.contactId, contactId), isNotNull(ratchets.state)))
+    .orderBy(ratchets.isRetired, desc(ratchets.recency))
+}
+
 /** Deletes the state of all but the most recent ratchets. Ids stay, so none is accepted twice. */
 export async function pruneRatchets(queries: Queries, contactId: string): Promise<void> {
-  const hasState = and(eq(ratchets.contactId, contactId), isNotNull(ratchets.state))
-  const retainedIds = queries
-    .select({ id: ratchets.id })
-    .from(ratchets)
-    .where(hasState)
-    // Late envelopes on retired ratchets must not displace the one that is used for sending.
-    .orderBy(ratchets.isRetired, desc(ratchets.recency))
-    .limit(RETAINED_RATCHET_COUNT)
-  await queries
-    .update(ratchets)
-    .set({ state: null })
-    .where(and(hasState, notInArray(ratchets.id, retainedIds)))
+  const usableRatchets = await listUsableRatchets(queries, contactId)
+  for (const ratchet of usableRatchets.slice(RETAINED_RATCHET_COUNT)) {
+    await queries.update(ratchets).set({ state: null }).where(matchRatchetKey(ratchet))
+  }
 }
