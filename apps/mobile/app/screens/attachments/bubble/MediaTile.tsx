@@ -47,6 +47,7 @@ export function MediaTile(props: VisualContentProps): ReactElement {
         aria-label={t(attachment.file ? `attachments.open.${type}` : `attachments.types.${type}`)}
         onPress={attachment.file ? () => openAttachment(message) : undefined}
         onLongPress={onLongPress}
+        delayLongPress={props.delayLongPress}
         style={styles.picture}
       >
         <Picture {...props} />
@@ -61,6 +62,7 @@ export function MediaTile(props: VisualContentProps): ReactElement {
           aria-label={transfer.actionLabel}
           onPress={transfer.runAction}
           onLongPress={onLongPress}
+          delayLongPress={props.delayLongPress}
           style={styles.disc}
         >
           <TransferIcon transfer={transfer} size={DISC_SIZE - 6} color={fixedColors.onMedia} />

@@ -38,6 +38,7 @@ export function ViewOnceRow(props: VisualContentProps): ReactElement {
       accessibilityHint={transfer?.actionLabel}
       onPress={transfer?.runAction ?? (() => openAttachment(message))}
       onLongPress={onLongPress}
+      delayLongPress={props.delayLongPress}
       style={rowStyle}
     >
       {content}

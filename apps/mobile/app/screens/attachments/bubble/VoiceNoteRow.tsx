@@ -48,6 +48,7 @@ export function VoiceNoteRow(props: BubbleContentProps): ReactElement {
         aria-label={transfer?.actionLabel ?? t(`attachments.voice.${isPlaying ? "pause" : "play"}`)}
         onPress={transfer?.runAction ?? (() => togglePlayback(message))}
         onLongPress={onLongPress}
+        delayLongPress={props.delayLongPress}
         style={styles.button}
       >
         <View style={[styles.disc, { backgroundColor: colors.action }]}>

@@ -9,6 +9,8 @@ export interface BubbleContentProps {
   /** The widest that the content may be. */
   width: number
   onLongPress: () => void
+  /** The same as the bubble's own, in milliseconds. */
+  delayLongPress?: number
 }
 
 export interface VisualContentProps extends BubbleContentProps {

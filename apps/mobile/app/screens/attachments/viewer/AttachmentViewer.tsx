@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query"
+import FolderDown from "lucide-react-native/icons/folder-down"
 import { type ReactElement, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
-import FolderDown from "lucide-react-native/icons/folder-down"
 
 import { IconButton } from "@/components/IconButton"
 import { VideoControlBar } from "@/components/media/VideoControlBar"
