@@ -6,6 +6,7 @@ import {
   withPlugins,
   XML,
 } from "expo/config-plugins"
+import { join } from "node:path"
 
 const RULES_RESOURCE_NAME = "data_extraction_rules"
 const STORAGE_DOMAINS = [
@@ -38,12 +39,11 @@ const withExtractionRules: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     "android",
     async (mod) => {
+      const { projectRoot } = mod.modRequest
+      const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot)
       const exclude = STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: "." } }))
       await XML.writeXMLAsync({
-        path: await AndroidConfig.Paths.getResourceXMLPathAsync(mod.modRequest.projectRoot, {
-          kind: "xml",
-          name: RULES_RESOURCE_NAME,
-        }),
+        path: join(resourceDirectory, "xml", `${RULES_RESOURCE_NAME}.xml`),
         xml: {
           "data-extraction-rules": { "cloud-backup": { exclude }, "device-transfer": { exclude } },
         },

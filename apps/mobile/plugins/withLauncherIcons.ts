@@ -111,14 +111,12 @@ const withIosAlternateIcons: ConfigPlugin<string[]> = (config, names) =>
 /** Xcode compiles only the icon sets that this setting names. */
 const withIosBuildSetting: ConfigPlugin<string[]> = (config, names) =>
   withXcodeProject(config, (mod) => {
-    const [, target] = IOSConfig.Target.findFirstNativeTarget(mod.modResults)
-    const configurations = IOSConfig.XcodeUtils.getBuildConfigurationsForListId(
-      mod.modResults,
-      target.buildConfigurationList,
+    // The xcode package has no type declarations.
+    const project = mod.modResults as { addBuildProperty(name: string, value: string): void }
+    project.addBuildProperty(
+      "ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES",
+      `"${names.join(" ")}"`,
     )
-    for (const [, { buildSettings }] of configurations) {
-      buildSettings.ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES = `"${names.join(" ")}"`
-    }
     return mod
   })
 

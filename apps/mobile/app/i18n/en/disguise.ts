@@ -29,13 +29,14 @@ export const disguise = {
       withoutNameChange:
         "On iPhone only the icon changes, and the name under it stays Alcove. Search, Settings and permission requests say Alcove too.",
       content:
-        "Sums, notes, reminders and sketches in a disguise are not encrypted. Anyone who opens the app can see them.",
+        "Calculations, notes, reminders and sketches in a disguise are not encrypted. Anyone who opens the app can see them.",
     },
   },
 
   rehearsal: {
     title: "Try the way in",
     typePin: "Type your PIN, then tap =",
+    lockedOut: "Too many tries. Wait a while, then try again.",
     holdTitle: "Press and hold the title “{{name}}”",
   },
 
@@ -83,7 +84,6 @@ export const disguise = {
     titleField: "Title",
     bodyField: "Note",
     bodyPlaceholder: "Start writing",
-    editedAt: "Edited {{time}}",
     empty: { title: "No notes yet", message: "Tap the pencil to write your first one." },
     noMatches: { title: "No results", message: "Check the spelling, or try another word." },
   },
@@ -94,6 +94,7 @@ export const disguise = {
     deleted: "Reminder deleted",
     titleField: "Title",
     detailsField: "Details",
+    untitled: "Untitled",
     groups: { overdue: "Overdue", today: "Today", upcoming: "Upcoming", completed: "Completed" },
     clear: "Clear",
     cleared: "Completed reminders cleared",

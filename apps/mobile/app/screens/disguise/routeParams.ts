@@ -1,1 +1,8 @@
-export type DisguiseRouteParams = { Disguise: undefined; DisguiseSettings: undefined }
+import type { DisguiseName } from "./palette"
+
+export type DisguiseRouteParams = {
+  Disguise: undefined
+  PrefilledLock: { digitCount: number }
+  DisguiseSettings: undefined
+  DisguiseRehearsal: { disguise: DisguiseName }
+}

@@ -5,13 +5,13 @@ import { reconcileLauncher } from "@/core/disguise/changeDisguise"
 import { runInBackground } from "@/core/session/backgroundTask"
 import { useIsAppActive, useSession } from "@/hooks/useSession"
 
-/** Makes the launcher match the setting. A launch and a wipe both pass through `starting`. */
+/** Makes the launcher match the setting after an interrupted switch or an emergency clear. */
 export function useLauncherReconciliation(): void {
   const { device, store } = useSession()
-  const hasStarted = useStore(store, ({ status }) => status !== "starting")
+  const { status } = useStore(store)
   const isAppActive = useIsAppActive()
 
   useEffect(() => {
-    if (hasStarted && isAppActive) runInBackground(device, reconcileLauncher(device))
-  }, [device, hasStarted, isAppActive])
+    if (status !== "starting" && isAppActive) runInBackground(device, reconcileLauncher(device))
+  }, [device, isAppActive, status])
 }

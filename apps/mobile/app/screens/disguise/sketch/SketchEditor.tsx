@@ -1,0 +1,80 @@
+import LayoutGrid from "lucide-react-native/icons/layout-grid"
+import Redo2 from "lucide-react-native/icons/redo-2"
+import Undo2 from "lucide-react-native/icons/undo-2"
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import type { Sketch } from "@/core/disguise/sketches"
+import { useServices } from "@/hooks/useSession"
+
+import { SystemIconButton } from "../components/SystemButton"
+import { TitleBar, type TitleGestureProps } from "../components/TitleBar"
+import type { RecordCollection } from "../useRecords"
+import { getStrokeStyle, INITIAL_BRUSH } from "./brush"
+import { SketchCanvas } from "./SketchCanvas"
+import { SketchToolbar } from "./SketchToolbar"
+import { useUndoHistory } from "./useUndoHistory"
+
+interface SketchEditorProps extends TitleGestureProps {
+  sketches: RecordCollection<Sketch>
+  sketchId: string
+  onOpenGallery: () => void
+}
+
+export function SketchEditor({
+  sketches,
+  sketchId,
+  onOpenGallery,
+  onTitleLongPress,
+}: SketchEditorProps): ReactElement {
+  const { t } = useTranslation()
+  const { clock } = useServices()
+  const [brush, setBrush] = useState(INITIAL_BRUSH)
+  const [canvasSize, setCanvasSize] = useState({ width: 0, height: 0 })
+  const history = useUndoHistory(sketches.findRecord(sketchId)?.strokes ?? [], (strokes) =>
+    sketches.saveRecord({ id: sketchId, strokes, canvasSize, updatedAt: clock.getCurrentTimeMs() }),
+  )
+
+  return (
+    <>
+      <TitleBar
+        title={t("disguise.names.sketch")}
+        variant="title"
+        onTitleLongPress={onTitleLongPress}
+      >
+        <SystemIconButton
+          icon={Undo2}
+          label={t("common.undo")}
+          color="primaryText"
+          disabled={!history.canUndo}
+          onPress={history.undoChange}
+        />
+        <SystemIconButton
+          icon={Redo2}
+          label={t("disguise.sketch.redo")}
+          color="primaryText"
+          disabled={!history.canRedo}
+          onPress={history.redoChange}
+        />
+        <SystemIconButton
+          icon={LayoutGrid}
+          label={t("disguise.sketch.gallery")}
+          color="primaryText"
+          onPress={onOpenGallery}
+        />
+      </TitleBar>
+      <SketchCanvas
+        strokes={history.value}
+        strokeStyle={getStrokeStyle(brush)}
+        onStroke={(stroke) => history.applyChange((strokes) => [...strokes, stroke])}
+        onResize={setCanvasSize}
+      />
+      <SketchToolbar
+        brush={brush}
+        onChange={setBrush}
+        canClear={history.value.length > 0}
+        onClear={() => history.applyChange(() => [])}
+      />
+    </>
+  )
+}
