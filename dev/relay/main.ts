@@ -11,7 +11,7 @@ const DEFAULT_PORT = 4000
 const DATA_DIRECTORY = path.join(__dirname, "../../.data")
 
 async function main(): Promise<void> {
-  const databaseUrl = process.env.DATABASE_URL
+  const databaseUrl = String(process.env.DATABASE_URL ?? "")
   const postgres = databaseUrl ? await connectPostgres(databaseUrl) : undefined
   const storeName = postgres ? "postgres" : "in-memory"
   const { app } = await createRelay({

@@ -113,7 +113,7 @@ describeWithBuild("relay faults", () => {
     ])
     await relay.stop("SIGTERM")
 
-    const [, logAfterStart] = relay.getOutput().split("relay started")
+    const [, logAfterStart = ""] = relay.getOutput().split("relay started")
     const privateValues = [
       ...[sender, recipient].flatMap(({ credentials }) => Object.values(credentials)),
       ...[inviteId, payload, envelope.msgId, envelope.ciphertext, "127.0.0.1"],

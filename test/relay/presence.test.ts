@@ -83,12 +83,11 @@ describeEachStore("presence", (createStore) => {
   })
 
   it("marks a device offline when its node stops renewing it", async () => {
-    const { relay, store, clock, senderConnection, recipient } =
-      await createPairFixture(createStore)
+    const { relay, clock, senderConnection, recipient } = await createPairFixture(createStore)
     const { presence } = relay.context.services
     await senderConnection.waitForPresence("hidden")
     await presence.sharePresence(recipient.id, "connection on a killed node")
-    const [{ lastSeenAt }] = await store.presence.findMany([recipient.id])
+    const lastSeenAt = clock.getCurrentTimeMs()
     clock.advanceTime(PRESENCE_TIMEOUT_MS + 1)
 
     await presence.recordHeartbeat([String(senderConnection.socket.id)])

@@ -71,21 +71,21 @@ export async function startLocalRelay(
   const relay = await createRelay({ ...options, store, mediaDirectory, limits, logLevel: "silent" })
   beforeListen?.(relay)
 
-  async function stop(): Promise<void> {
+  async function stopRelay(): Promise<void> {
     if (!relay.app.server.listening) return
     relay.app.server.closeAllConnections()
     await relay.close()
     await rm(mediaDirectory, { recursive: true, force: true, maxRetries: 3 })
   }
 
-  registerCleanup(stop)
+  registerCleanup(stopRelay)
   return {
     ...relay,
     url: await relay.app.listen({ host: "127.0.0.1", port: 0 }),
     mediaDirectory,
     listBlobIds: () => relay.context.blobStore.listBlobIds(),
     runMaintenance: () => deleteExpiredData(relay.context),
-    stop,
+    stop: stopRelay,
   }
 }
 

@@ -114,7 +114,7 @@ export async function createRelay(options: RelayOptions): Promise<Relay> {
   acceptConnections(io, registry, context)
   scheduleMaintenance(registry, context)
 
-  async function close(): Promise<void> {
+  async function closeRelay(): Promise<void> {
     const graceTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS)
     // Sockets close before the adapter, which must still announce that their devices are offline.
     io.engine.close()
@@ -123,5 +123,5 @@ export async function createRelay(options: RelayOptions): Promise<Relay> {
     clearTimeout(graceTimer)
   }
 
-  return { app, io, context, close }
+  return { app, io, context, close: closeRelay }
 }

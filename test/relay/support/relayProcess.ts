@@ -54,17 +54,17 @@ export async function startRelayProcess(databaseUrl: string) {
   let output = ""
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => (output += chunk))
 
-  async function stop(signal: "SIGTERM" | "SIGKILL") {
+  async function stopProcess(signal: "SIGTERM" | "SIGKILL") {
     child.kill(signal)
     const [exitCode] = await closure
     return exitCode
   }
 
-  registerCleanup(() => stop("SIGKILL"))
+  registerCleanup(() => stopProcess("SIGKILL"))
   const { url, metricsUrl }: { url: string; metricsUrl: string } = await waitUntil(() => {
     const startLine = output.split("\n").find((line) => line.includes("relay started"))
     if (!startLine) throw new Error(`the relay has not started; its output is: ${output}`)
     return JSON.parse(startLine)
   })
-  return { url, metricsUrl, stop, getOutput: () => output }
+  return { url, metricsUrl, stop: stopProcess, getOutput: () => output }
 }

@@ -1,4 +1,5 @@
 import { socketAuthSchema } from "@alcove/protocol"
+import { nextTick } from "node:process"
 
 import type { RelayContext } from "../RelayContext"
 import { RelayError } from "../RelayError"
@@ -14,6 +15,15 @@ async function authenticateSocket(socket: DeviceSocket, { services }: RelayConte
     throw new RelayError("deviceUnknown", "token does not belong to relayUserId")
   }
   socket.data = socketData
+}
+
+/** Engine.IO writes each buffered packet separately; corking makes one system call of them. */
+function coalesceWrites(socket: DeviceSocket): void {
+  const tcpSocket = socket.request.socket
+  socket.conn.on("flush", () => {
+    tcpSocket.cork()
+    nextTick(() => tcpSocket.uncork())
+  })
 }
 
 export function acceptConnections(
@@ -34,6 +44,7 @@ export function acceptConnections(
   })
 
   io.on("connection", (socket) => {
+    coalesceWrites(socket)
     const connection = new DeviceConnection(socket, context)
     registry.addConnection(connection)
     connection.start()

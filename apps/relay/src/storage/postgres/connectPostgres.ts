@@ -32,7 +32,7 @@ function createStore(pool: Pool): RelayStore {
     devices: createDeviceStore(database),
     invites: createInviteStore(database),
     pairings: createPairingStore(database),
-    envelopes: createEnvelopeStore(database),
+    envelopes: createEnvelopeStore(database, pool),
     blobs: createBlobIndex(database),
     presence: createPresenceStore(database),
     reports: createReportStore(database),

@@ -1,15 +1,17 @@
 import { and, count, eq, lt, max, sql, sum } from "drizzle-orm"
 import type { NodePgDatabase } from "drizzle-orm/node-postgres"
+import type { Pool } from "pg"
 
 import type { EnvelopeStore } from "../RelayStore"
 import { appendEnvelopes } from "./appendEnvelopes"
 import { matchRoute } from "./conditions"
+import { deleteEnvelopes } from "./deleteEnvelopes"
 import { listEnvelopePages } from "./listEnvelopePages"
 import { envelopes } from "./schema"
 
-export function createEnvelopeStore(database: NodePgDatabase): EnvelopeStore {
+export function createEnvelopeStore(database: NodePgDatabase, pool: Pool): EnvelopeStore {
   return {
-    append: (batch, acceptedAt) => appendEnvelopes(database, batch, acceptedAt),
+    append: (batch, acceptedAt) => appendEnvelopes(pool, batch, acceptedAt),
 
     listPages: (cursors, maxPageBytes) => listEnvelopePages(database, cursors, maxPageBytes),
 
@@ -29,18 +31,7 @@ export function createEnvelopeStore(database: NodePgDatabase): EnvelopeStore {
       return { count: usage?.count ?? 0, sizeBytes: Number(usage?.sizeBytes ?? 0) }
     },
 
-    async deleteMany(keys) {
-      const { rows } = await database.execute<{ msgId: string }>(sql`
-        with deleted as (
-          delete from envelopes
-          using json_to_recordset(${JSON.stringify(keys)}) as keys ("recipientId" text, "msgId" uuid)
-          where recipient_id = "recipientId" and msg_id = "msgId"
-          returning "msgId", has_blob
-        )
-        select "msgId" from deleted where has_blob
-      `)
-      return rows.map(({ msgId }) => msgId)
-    },
+    deleteMany: (keys) => deleteEnvelopes(database, keys),
 
     async deleteByRoute(filter) {
       await database.delete(envelopes).where(matchRoute(envelopes, filter))

@@ -23,9 +23,11 @@ export async function listEnvelopePages(
     cross join lateral (
       select *, sum(octet_length(ciphertext))
         over (order by sequence rows unbounded preceding) as end_offset
-      from envelopes
-      where recipient_id = "recipientId" and sequence > "afterSequence"
-      order by sequence limit "maxCount"
+      from (
+        select * from envelopes
+        where recipient_id = "recipientId" and sequence > "afterSequence"
+        order by sequence limit "maxCount"
+      ) as candidates
     ) as page
     where end_offset - octet_length(ciphertext) < ${maxPageBytes}
     order by ordinality, page.sequence
