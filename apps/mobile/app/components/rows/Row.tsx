@@ -1,6 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 import { useTheme } from "@/theme/context"
 
@@ -16,7 +16,7 @@ interface RowProps extends RowContentProps {
 export function Row({ value, ...props }: RowProps): ReactElement {
   const { colors } = useTheme()
   const accessory = (
-    <>
+    <View style={styles.accessory}>
       {value !== undefined && (
         <Text color="secondaryText" style={styles.value}>
           {value}
@@ -25,10 +25,13 @@ export function Row({ value, ...props }: RowProps): ReactElement {
       {props.onPress && !props.isDestructive && (
         <ChevronRight color={colors.secondaryText} size={18} />
       )}
-    </>
+    </View>
   )
 
   return <RowLayout accessory={accessory} {...props} />
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: "45%", textAlign: "right" } })
+const styles = StyleSheet.create({
+  accessory: { maxWidth: "58%", flexDirection: "row", alignItems: "center", gap: 4 },
+  value: { flexShrink: 1, textAlign: "right" },
+})
