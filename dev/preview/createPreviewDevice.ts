@@ -53,6 +53,7 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     systemStorage,
     promptHandler,
   })
+  const network = new FakeNetwork((url, init) => fetch(url, init), fileSystem)
   const mediaProcessor = new BrowserMediaProcessor(fileSystem)
 
   const services = {
@@ -60,11 +61,11 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     ...createFakeServices(system),
     config: { relayUrl: getRelayUrl(), kdf: PRODUCTION_KDF_PROFILE },
     mediaProcessor,
-    backupProvider: new FakeBackupProvider(system, await IndexedDbMap.load("drive")),
+    network,
+    backupProvider: new FakeBackupProvider(system, await IndexedDbMap.load("drive"), network),
     databaseDriver: await createSqlJsDriver(fileSystem),
     gallery: new FakeGallery(system, (uri, kind) => mediaProcessor.renderDataUri(uri, kind)),
     keyValueStorage: new InMemoryKeyValueStorage(new LocalStorageMap(`settings/${deviceName}`)),
-    network: new FakeNetwork((url, init) => fetch(url, init), fileSystem),
     secureStorage: new FakeSecureStorage(new LocalStorageMap(`keychain/${deviceName}`)),
     VideoSurface: createVideoSurface(fileSystem),
   }

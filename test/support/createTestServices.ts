@@ -46,6 +46,7 @@ export async function createTestServices(rootDirectory: string, options: TestSer
     systemStorage: new InMemoryKeyValueStorage(),
     promptHandler: prompts,
   })
+  const network = new FakeNetwork(nodeFetch, fileSystem)
   const kdf = { pin: CHEAP_KDF_PARAMS, invite: CHEAP_KDF_PARAMS, backup: CHEAP_KDF_PARAMS }
 
   const services = {
@@ -54,12 +55,12 @@ export async function createTestServices(rootDirectory: string, options: TestSer
     sodium,
     clock,
     fileSystem,
-    backupProvider: new FakeBackupProvider(system, options.driveArchives ?? new Map()),
+    network,
+    backupProvider: new FakeBackupProvider(system, options.driveArchives ?? new Map(), network),
     databaseDriver: new SqlCipherDriver(),
     gallery: new FakeGallery(system),
     keyValueStorage: new InMemoryKeyValueStorage(),
     mediaProcessor: new FakeMediaProcessor(system),
-    network: new FakeNetwork(nodeFetch, fileSystem),
     secureStorage: new FakeSecureStorage(),
     VideoSurface: FakeVideoSurface,
   } satisfies Services
