@@ -106,7 +106,7 @@ test("viewer", async ({ device }) => {
   await captureWithText(device, "2 of 4", "viewer-photo")
   await device.pressButton("Details")
   await captureWithText(device, "900 × 1200", "viewer-details")
-  await device.runOnDevice(({ services }) => services.backButton.press())
+  await device.runOnDevice(({ services }) => services.backButton.pressButton())
   await device.pressButton("Back")
   await getCell(device, "valley.mp4").click()
   await device.pressButton("Pause")

@@ -1,3 +1,4 @@
+import { File } from "expo-file-system"
 import { type ImagePickerAsset, launchImageLibraryAsync } from "expo-image-picker"
 import {
   addListener,
@@ -12,7 +13,6 @@ import {
   Query,
   requestPermissionsAsync,
 } from "expo-media-library"
-import { File } from "expo-file-system"
 import { Platform } from "react-native"
 
 import type {

@@ -81,8 +81,12 @@ export const vault = {
       noSpace: "The phone ran out of space",
       writeFailed: "Couldn’t be saved. Try adding it again.",
     },
-    selectionDiscarded:
-      "The vault locked while you were choosing. Please choose those files again.",
+    discarded_one: "The vault locked before your file was added. Please add it again.",
+    discarded_other:
+      "The vault locked before {{count, number}} files were added. Please add them again.",
+    resumeTitle: "Continue hiding?",
+    resumeMessage_one: "The vault locked before the last item was hidden.",
+    resumeMessage_other: "The vault locked with {{count, number}} items still to hide.",
   },
 
   access: {
@@ -107,9 +111,8 @@ export const vault = {
   originals: {
     title_one: "1 item is safe in your vault",
     title_other: "{{count, number}} items are safe in your vault",
-    message_one: "The original is still in your gallery. Delete it there to finish hiding it.",
-    message_other:
-      "The originals are still in your gallery. Delete them there to finish hiding them.",
+    message_one: "The original is still in your gallery. Delete it to finish hiding.",
+    message_other: "The originals are still in your gallery. Delete them to finish hiding.",
     verified: {
       import: "Every copy was read back and checked",
       notice: "Each copy is checked again before its original is deleted",
@@ -181,10 +184,10 @@ export const vault = {
 
   trash: {
     title: "Recently deleted",
-    hint: "Items are erased for good {{dayCount}} days after you delete them.",
+    hint: "Items are erased for good after {{dayCount}} days.",
     emptyTitle: "Nothing deleted",
     emptyMessage:
-      "Items you delete wait here for {{dayCount}} days, still encrypted, in case you change your mind.",
+      "Deleted items stay here, encrypted, for {{dayCount}} days in case you want them back.",
     remainingDays_one: "1 day",
     remainingDays_other: "{{count}} days",
     confirmTitle_one: "Delete this item?",

@@ -1,5 +1,6 @@
 import type { FileSystem } from "@/services/fileSystem"
 
+import { deferSelection } from "./deferredSelection"
 import { importCandidate, type StoredCandidate } from "./importCandidate"
 import { type ImportCandidate, inspectSource, type RejectedSource } from "./inspectSource"
 import { deleteTemporaryCopies, isDocumentUri, type MediaSource } from "./mediaSource"
@@ -37,6 +38,7 @@ export async function importMedia(
   options: FileJobOptions = {},
 ): Promise<ImportResult> {
   const { fileSystem } = vault.services
+  const remainingSources = new Set(sources)
   try {
     const candidates: ImportCandidate[] = []
     const rejections: RejectedSource[] = []
@@ -50,12 +52,20 @@ export async function importMedia(
     const missingBytes = await computeMissingBytes(fileSystem, computeRequiredBytes(candidates))
     if (candidates.length > 0 && missingBytes > 0) return { status: "noSpace", missingBytes }
 
-    const results = await runFileJob(vault, candidates, options, (candidate, fileOptions) =>
-      attemptImport(vault, albumId, candidate, fileOptions),
-    )
+    const results = await runFileJob(vault, candidates, options, async (candidate, fileOptions) => {
+      const result = await attemptImport(vault, albumId, candidate, fileOptions)
+      remainingSources.delete(candidate.source)
+      await deleteTemporaryCopies(fileSystem, [candidate.source])
+      return result
+    })
     return { status: "finished", results: [...results, ...rejections] }
+  } catch (error) {
+    if (vault.signal.aborted) {
+      deferSelection(vault, { stage: "importing", albumId, sources: [...remainingSources] })
+    }
+    throw error
   } finally {
-    await deleteTemporaryCopies(fileSystem, sources)
+    await deleteTemporaryCopies(fileSystem, [...remainingSources])
   }
 }
 
@@ -85,8 +95,6 @@ async function attemptImport(
     const status = await diagnoseFailure(fileSystem, candidate, options.signal)
     if (status === "writeFailed") vault.services.crashReporter.reportError(error)
     return { status, fileName: candidate.fileName }
-  } finally {
-    await deleteTemporaryCopies(fileSystem, [candidate.source])
   }
 }
 

@@ -1,18 +1,7 @@
-import { z } from "zod"
-
-import { deleteTemporaryCopies, isDocumentUri, type MediaSource } from "./mediaSource"
+import { deferSelection } from "./deferredSelection"
+import { deleteTemporaryCopies, type MediaSource } from "./mediaSource"
 import { AbortError } from "../../async/abort"
 import type { VaultContext } from "../../session/context"
-
-const deferredSelectionSchema = z.object({
-  /** Null when Add was pressed outside any album. */
-  albumId: z.string().nullable(),
-  sources: z.array(z.custom<MediaSource>()),
-  /** Counts the picked files that existed only as temporary copies, which a lock deletes. */
-  discardedCount: z.number(),
-})
-
-export type DeferredSelection = z.output<typeof deferredSelectionSchema>
 
 export function pickGalleryMedia(
   vault: VaultContext,
@@ -35,42 +24,16 @@ export function pickMediaFiles(
   })
 }
 
-/** Returns, once, what a picker delivered after this vault had locked. */
-export function takeDeferredSelection(vault: VaultContext): DeferredSelection | null {
-  return vault.deferredResults.takeResult(
-    vault.slot.vaultId,
-    "pickedMedia",
-    deferredSelectionSchema,
-  )
-}
-
 /** If the vault locks meanwhile, keeps the selection for its next unlock and throws `AbortError`. */
 async function runPicker(
   vault: VaultContext,
   albumId: string | null,
   openPicker: () => Promise<MediaSource[]>,
 ): Promise<MediaSource[]> {
-  const pickedSources = await vault.autoLock.runWithSystemUi(openPicker)
-  if (!vault.signal.aborted) return pickedSources
+  const sources = await vault.autoLock.runWithSystemUi(openPicker)
+  if (!vault.signal.aborted) return sources
 
-  const sources = pickedSources.map(convertToReference).filter((source) => source !== null)
-  const discardedCount = pickedSources.length - sources.length
-  const selection: DeferredSelection = { albumId, sources, discardedCount }
-  vault.deferredResults.putResult(vault.slot.vaultId, "pickedMedia", selection)
-  await deleteTemporaryCopies(vault.services.fileSystem, pickedSources)
+  deferSelection(vault, { stage: "picking", albumId, sources })
+  await deleteTemporaryCopies(vault.services.fileSystem, sources)
   throw new AbortError()
-}
-
-/** Returns a source that needs no temporary copy, or null when there is none. */
-function convertToReference(source: MediaSource): MediaSource | null {
-  switch (source.type) {
-    case "asset":
-      return source
-    case "file":
-      return isDocumentUri(source.file.uri) ? source : null
-    case "pickerCopy": {
-      const { assetId, fileName } = source.file
-      return assetId === null ? null : { type: "asset", assetId, fileName }
-    }
-  }
 }
