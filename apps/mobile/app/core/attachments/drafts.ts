@@ -27,6 +27,7 @@ export interface AttachmentDraft extends ImageSize, TemporaryFile {
   mime: string
   durationSec: number | null
   thumbnail: Uint8Array
+  thumbnailUri: string
 }
 
 export type DraftRefusal =
@@ -37,7 +38,7 @@ export interface DraftBatch {
   refusals: DraftRefusal[]
 }
 
-type DraftContent = Omit<AttachmentDraft, "thumbnail" | keyof ImageSize>
+type DraftContent = Omit<AttachmentDraft, "thumbnail" | "thumbnailUri" | keyof ImageSize>
 
 /** Takes over `sources`: once it settles, only the files of the returned drafts remain. */
 export async function createDrafts(
@@ -67,11 +68,10 @@ export async function createDrafts(
 /** Returns a photo or GIF draft as a data URI, or its thumbnail if it is too large for memory. */
 export async function readDraftImage(
   { fileSystem, sodium }: Services,
-  { uri, mime, thumbnail }: AttachmentDraft,
+  { uri, mime, thumbnailUri }: AttachmentDraft,
 ): Promise<string> {
   const sizeBytes = await fileSystem.getFileSize(uri)
-  if (!sizeBytes || sizeBytes > MAX_DISPLAYED_BYTES)
-    return encodeDataUri(sodium, thumbnail, "image/jpeg")
+  if (!sizeBytes || sizeBytes > MAX_DISPLAYED_BYTES) return thumbnailUri
   return encodeDataUri(sodium, await collectBytes(readFileChunks(fileSystem, uri)), mime)
 }
 
@@ -95,7 +95,8 @@ async function createDraft(
   if ("status" in content) return content
   try {
     const { bytes, sourceSize } = await renderThumbnail(services, { ...source, uri: content.uri })
-    return { ...content, ...sourceSize, thumbnail: bytes }
+    const thumbnailUri = encodeDataUri(services.sodium, bytes, "image/jpeg")
+    return { ...content, ...sourceSize, thumbnail: bytes, thumbnailUri }
   } catch (error) {
     await content.deleteFile()
     throw error

@@ -4,7 +4,7 @@ export const attachments = {
   you: "You",
   menu: {
     attach: "Attach",
-    message: "Location details are removed before anything is sent.",
+    message: "Location details are removed first.",
     gallery: "Photo or video",
     galleryHint: "Add a caption, or send it to be viewed once",
     gif: "GIF",
@@ -57,9 +57,9 @@ export const attachments = {
   transfer: {
     progress: "{{completed}} of {{total}}",
     status: {
-      uploading: "Waiting to send",
+      uploading: "Waiting",
       uploadFailed: "Not sent",
-      downloading: "Waiting to download",
+      downloading: "Waiting",
       paused: "Paused · {{size}}",
       noSpace: "Not enough space",
       downloadFailed: "Download failed",

@@ -1,18 +1,17 @@
-import ImagePlay from "lucide-react-native/icons/image-play"
-import Images from "lucide-react-native/icons/images"
 import Plus from "lucide-react-native/icons/plus"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { ActivityIndicator } from "react-native"
 
 import { IconButton } from "@/components/IconButton"
 import { ProgressSheet } from "@/components/overlays/ProgressSheet"
 import { pickGallerySources } from "@/core/attachments/draftSources"
-import { useDialogs } from "@/hooks/useDialogs"
+import { useTheme } from "@/theme/context"
 
-import { useAttachmentActions } from "./attachmentActions"
 import { FullScreenLayer } from "./FullScreenLayer"
 import { GifPicker } from "./send/GifPicker"
 import { SendPreview } from "./send/SendPreview"
+import { useAttachMenu } from "./send/useAttachMenu"
 import { useDraftSelection } from "./send/useDraftSelection"
 import type { SendTarget } from "./sendTarget"
 
@@ -23,42 +22,30 @@ interface AttachButtonProps extends SendTarget {
 /** The composer's "+", with the menu, pickers and send preview that it leads to. */
 export function AttachButton({ contactName, ...target }: AttachButtonProps): ReactElement {
   const { t } = useTranslation()
-  const { showMenu } = useDialogs()
-  const { stopPlayback } = useAttachmentActions()
+  const { colors, size } = useTheme()
   const [isGifPickerOpen, setIsGifPickerOpen] = useState(false)
-  const { drafts, job, selectSources, clearDrafts } = useDraftSelection(() =>
-    setIsGifPickerOpen(false),
-  )
+  const closeGifPicker = (): void => setIsGifPickerOpen(false)
+  const { drafts, isSelecting, job, selectSources, clearDrafts } = useDraftSelection(closeGifPicker)
+  const openMenu = useAttachMenu({
+    onGallery: () => selectSources(pickGallerySources),
+    onGif: () => setIsGifPickerOpen(true),
+  })
   const title = t("attachments.preview.title", { name: contactName })
-
-  function openMenu(): void {
-    stopPlayback()
-    showMenu({
-      title: t("attachments.menu.attach"),
-      message: t("attachments.menu.message"),
-      items: [
-        {
-          icon: Images,
-          label: t("attachments.menu.gallery"),
-          description: t("attachments.menu.galleryHint"),
-          onPress: () => selectSources(pickGallerySources),
-        },
-        {
-          icon: ImagePlay,
-          label: t("attachments.types.gif"),
-          description: t("attachments.menu.gifHint"),
-          onPress: () => setIsGifPickerOpen(true),
-        },
-      ],
-    })
-  }
 
   return (
     <>
-      <IconButton icon={Plus} label={t("attachments.menu.attach")} onPress={openMenu} />
+      {isSelecting ? (
+        <ActivityIndicator
+          aria-label={t("common.loading")}
+          color={colors.accent}
+          style={{ width: size.touchTarget, height: size.touchTarget }}
+        />
+      ) : (
+        <IconButton icon={Plus} label={t("attachments.menu.attach")} onPress={openMenu} />
+      )}
       {isGifPickerOpen && (
         <FullScreenLayer label={t("attachments.gifs.title")}>
-          <GifPicker onSelect={selectSources} onClose={() => setIsGifPickerOpen(false)} />
+          <GifPicker onSelect={selectSources} onClose={closeGifPicker} />
         </FullScreenLayer>
       )}
       {job.progress !== null && job.progress < 1 && (

@@ -77,7 +77,7 @@ export class VoiceNoteRecorder {
     })
   }
 
-  private stopRecording(): Promise<void> {
+  stopRecording(): Promise<void> {
     return this.mutex.runExclusive(() => this.closeMicrophone())
   }
 

@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar"
 import Trash from "lucide-react-native/icons/trash-2"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
@@ -18,11 +18,21 @@ import { darkTheme } from "@/theme/theme"
 import { CaptionBar } from "./CaptionBar"
 import { DraftPicture } from "./DraftPicture"
 import { DraftStrip } from "./DraftStrip"
-import { type DraftEditorOptions, useDraftEditor } from "./useDraftEditor"
+import {
+  type DraftEditor,
+  type DraftEditorOptions,
+  type DraftItem,
+  useDraftEditor,
+} from "./useDraftEditor"
 import { ViewOnceSwitch } from "./ViewOnceSwitch"
 
 interface SendPreviewProps extends DraftEditorOptions {
   title: string
+}
+
+interface SectionProps {
+  editor: DraftEditor
+  item: DraftItem
 }
 
 /** Shows what is about to be sent, with a caption for each item and one view-once switch for all. */
@@ -31,17 +41,11 @@ export function SendPreview({ title, ...options }: SendPreviewProps): ReactEleme
   const paddingTop = useSafeAreaInsets().top
   const bottomInset = useBottomInset()
   const editor = useDraftEditor(options)
-  const [requestedIndex, setRequestedIndex] = useState(0)
+  const { items, job } = editor
+  const item = items[editor.selectedIndex]
   useBackButton(editor.requestClose)
 
-  const drafts = editor.items.map(({ draft }) => draft)
-  const selectedIndex = Math.min(requestedIndex, drafts.length - 1)
-  const item = editor.items[selectedIndex]
   if (!item) return null
-  const isMultiple = drafts.length > 1
-  const gifCount = drafts.filter(({ type }) => type === "gif").length
-  const position = { position: selectedIndex + 1, count: drafts.length }
-
   return (
     <ThemeContext value={darkTheme}>
       <StatusBar style="light" />
@@ -50,58 +54,67 @@ export function SendPreview({ title, ...options }: SendPreviewProps): ReactEleme
         keyboardVerticalOffset={spacing.sm - bottomInset}
         style={[styles.frame, { paddingTop }]}
       >
-        <ScreenHeader
-          title={title}
-          subtitle={isMultiple ? t("attachments.preview.position", position) : undefined}
-          leadingAction="close"
-          onLeadingPress={editor.requestClose}
-          actions={
-            isMultiple && (
-              <IconButton
-                icon={Trash}
-                label={t("attachments.preview.remove")}
-                isDisabled={editor.isSending}
-                onPress={() => editor.removeItem(item.draft)}
-              />
-            )
-          }
-        />
-        <DraftPicture key={item.draft.uri} draft={item.draft} isPaused={editor.isSending} />
-        <View
-          pointerEvents={editor.isSending ? "none" : "auto"}
-          style={[styles.controls, { paddingBottom: bottomInset }]}
-        >
-          {isMultiple && (
-            <DraftStrip
-              drafts={drafts}
-              selectedIndex={selectedIndex}
-              onSelect={setRequestedIndex}
-            />
-          )}
-          {gifCount < drafts.length && (
-            <ViewOnceSwitch
-              isOn={editor.isViewOnce}
-              hasGif={gifCount > 0}
-              onChange={editor.setIsViewOnce}
-            />
-          )}
-          <CaptionBar
-            caption={item.caption}
-            isSending={editor.isSending}
-            onChange={(caption) => editor.setCaption(item.draft, caption)}
-            onSend={editor.sendItems}
-          />
-        </View>
+        <Header title={title} editor={editor} item={item} />
+        <DraftPicture key={item.draft.uri} draft={item.draft} isSending={editor.isSending} />
+        <Controls editor={editor} item={item} />
       </KeyboardAvoidingView>
-      {editor.job.isRunning && drafts.some(({ type }) => type === "video") && (
+      {job.isRunning && items.some(({ draft }) => draft.type === "video") && (
         <ProgressSheet
           title={t("attachments.preview.compressing")}
           message={t("attachments.preview.compressingMessage")}
-          fraction={editor.job.progress ?? 0}
-          onCancel={editor.job.cancelJob}
+          fraction={job.progress ?? 0}
+          onCancel={job.cancelJob}
         />
       )}
     </ThemeContext>
+  )
+}
+
+function Header({ title, editor, item }: SectionProps & { title: string }): ReactElement {
+  const { t } = useTranslation()
+  const isMultiple = editor.items.length > 1
+  const position = { position: editor.selectedIndex + 1, count: editor.items.length }
+  const removeButton = (
+    <IconButton
+      icon={Trash}
+      label={t("attachments.preview.remove")}
+      isDisabled={editor.isSending}
+      onPress={() => editor.removeItem(item.draft)}
+    />
+  )
+
+  return (
+    <ScreenHeader
+      title={title}
+      subtitle={isMultiple ? t("attachments.preview.position", position) : undefined}
+      leadingAction="close"
+      onLeadingPress={editor.requestClose}
+      actions={isMultiple && removeButton}
+    />
+  )
+}
+
+function Controls({ editor, item }: SectionProps): ReactElement {
+  const paddingBottom = useBottomInset()
+  const { selectedIndex, isSending, isViewOnce } = editor
+  const drafts = editor.items.map(({ draft }) => draft)
+  const gifCount = drafts.filter(({ type }) => type === "gif").length
+
+  return (
+    <View pointerEvents={isSending ? "none" : "auto"} style={[styles.controls, { paddingBottom }]}>
+      {drafts.length > 1 && (
+        <DraftStrip drafts={drafts} selectedIndex={selectedIndex} onSelect={editor.selectIndex} />
+      )}
+      {gifCount < drafts.length && (
+        <ViewOnceSwitch isOn={isViewOnce} hasGif={gifCount > 0} onChange={editor.setIsViewOnce} />
+      )}
+      <CaptionBar
+        caption={item.caption}
+        isSending={isSending}
+        onChange={(caption) => editor.setCaption(item.draft, caption)}
+        onSend={editor.sendItems}
+      />
+    </View>
   )
 }
 

@@ -25,26 +25,38 @@ export interface DraftEditorOptions {
   onClose: () => void
 }
 
-export interface DraftEditor {
-  /** The drafts that have been neither sent nor removed. */
+interface SenderOptions {
   items: DraftItem[]
   isViewOnce: boolean
+  target: SendTarget
+  onQueued: (draft: AttachmentDraft) => void
+  onFinished: () => void
+}
+
+interface Sender {
   isSending: boolean
   job: Job<number>
+  sendItems: () => void
+}
+
+export interface DraftEditor extends Sender {
+  /** The drafts that have been neither sent nor removed. */
+  items: DraftItem[]
+  selectedIndex: number
+  isViewOnce: boolean
+  selectIndex: (index: number) => void
   setIsViewOnce: (isViewOnce: boolean) => void
   setCaption: (draft: AttachmentDraft, caption: string) => void
   removeItem: (draft: AttachmentDraft) => void
-  sendItems: () => void
   requestClose: () => void
 }
 
 /** The send preview's state. A refusal or a cancel leaves the unsent items and their captions. */
 export function useDraftEditor({ drafts, target, onClose }: DraftEditorOptions): DraftEditor {
-  const vault = useVault()
-  const showToast = useToast()
-  const job = useJob<number>()
   const [items, setItems] = useState(() => drafts.map((draft) => ({ draft, caption: "" })))
+  const [requestedIndex, selectIndex] = useState(0)
   const [isViewOnce, setIsViewOnce] = useState(false)
+  const requestClose = useCloseConfirmation(items, onClose)
 
   function removeItem(draft: AttachmentDraft): void {
     setItems((current) => current.filter((item) => item.draft !== draft))
@@ -53,6 +65,17 @@ export function useDraftEditor({ drafts, target, onClose }: DraftEditorOptions):
   function setCaption(draft: AttachmentDraft, caption: string): void {
     setItems((current) => current.map((item) => (item.draft === draft ? { draft, caption } : item)))
   }
+
+  const sender = useSender({ items, isViewOnce, target, onQueued: removeItem, onFinished: onClose })
+  const selectedIndex = Math.min(requestedIndex, items.length - 1)
+  const commands = { selectIndex, setIsViewOnce, setCaption, removeItem, requestClose }
+  return { items, selectedIndex, isViewOnce, ...sender, ...commands }
+}
+
+function useSender({ items, isViewOnce, target, onQueued, onFinished }: SenderOptions): Sender {
+  const vault = useVault()
+  const showToast = useToast()
+  const job = useJob<number>()
 
   async function sendInOrder({ signal, onProgress }: Required<JobOptions<number>>): Promise<void> {
     for (const [index, { draft, caption }] of items.entries()) {
@@ -64,27 +87,20 @@ export function useDraftEditor({ drafts, target, onClose }: DraftEditorOptions):
         replyToId: index === 0 ? target.replyToId : null,
         onProgress: (fraction) => onProgress((index + fraction) / items.length),
       })
-      if (result.status !== "queued")
+      if (result.status !== "queued") {
         return showToast({ message: describeRefusal(result), tone: "danger" })
-      removeItem(draft)
+      }
+      onQueued(draft)
       target.onSent()
     }
-    onClose()
+    onFinished()
   }
 
   const send = useAction(() => {
     Keyboard.dismiss()
     return job.runJob(sendInOrder)
   })
-  const requestClose = useCloseConfirmation(items, onClose)
-  const commands = {
-    setIsViewOnce,
-    setCaption,
-    removeItem,
-    requestClose,
-    sendItems: () => send.run(),
-  }
-  return { items, isViewOnce, isSending: send.isPending, job, ...commands }
+  return { job, isSending: send.isPending, sendItems: () => send.run() }
 }
 
 function useCloseConfirmation(items: DraftItem[], onClose: () => void): () => void {

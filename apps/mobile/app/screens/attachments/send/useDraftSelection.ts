@@ -16,6 +16,8 @@ export type PickSources = (vault: VaultContext) => Promise<DraftSource[]>
 
 interface DraftSelection {
   drafts: AttachmentDraft[]
+  /** Includes the time that the system picker takes to copy what was chosen. */
+  isSelecting: boolean
   job: Job<number>
   selectSources: (pickSources: PickSources) => void
   clearDrafts: () => void
@@ -47,5 +49,11 @@ export function useDraftSelection(onSelected: () => void): DraftSelection {
     showToast({ message, tone: "danger" })
   })
 
-  return { drafts, job, selectSources: selection.run, clearDrafts: () => setDrafts([]) }
+  return {
+    drafts,
+    job,
+    isSelecting: selection.isPending,
+    selectSources: selection.run,
+    clearDrafts: () => setDrafts([]),
+  }
 }

@@ -1,4 +1,6 @@
-import { useEffect, useMemo, useState } from "react"
+import { useFocusEffect } from "@react-navigation/native"
+import { useCallback, useMemo, useState } from "react"
+import { useStore } from "zustand"
 
 import { VoiceNotePlayer } from "@/core/attachments/voice/VoiceNotePlayer"
 import type { Message } from "@/core/chat/types"
@@ -7,11 +9,14 @@ import { useAction } from "@/hooks/useAction"
 import { useVault } from "@/hooks/useVault"
 
 import type { PlaybackActions, SeekTarget } from "../attachmentActions"
+import { useWakeLock } from "./useWakeLock"
 
-/** Returns the actions of one player, which stops when the screen is unmounted. */
+/** Returns the actions of one player, which stops when the screen is left. */
 export function useVoicePlayback(): PlaybackActions {
   const vault = useVault()
   const [player] = useState(() => new VoiceNotePlayer(vault))
+  useWakeLock(useStore(player.store, ({ state }) => state === "playing"))
+
   const { run: togglePlayback } = useAction((message: Message) => {
     const { sequence, state } = player.store.getState()
     const isPlaying = sequence === message.sequence && state === "playing"
@@ -25,6 +30,6 @@ export function useVoicePlayback(): PlaybackActions {
     const stopPlayback = (): void => runInBackground(vault, player.stopPlayback())
     return { playbackStore: player.store, togglePlayback, seekPlayback, stopPlayback }
   }, [player, seekPlayback, togglePlayback, vault])
-  useEffect(() => actions.stopPlayback, [actions])
+  useFocusEffect(useCallback(() => actions.stopPlayback, [actions]))
   return actions
 }

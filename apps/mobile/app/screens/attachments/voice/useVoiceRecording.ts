@@ -1,6 +1,7 @@
+import { useIsFocused } from "@react-navigation/native"
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
-import type { StoreApi } from "zustand"
+import { type StoreApi, useStore } from "zustand"
 
 import { type RecorderState, VoiceNoteRecorder } from "@/core/attachments/voice/VoiceNoteRecorder"
 import { runInBackground } from "@/core/session/backgroundTask"
@@ -12,6 +13,7 @@ import { useVault } from "@/hooks/useVault"
 import { useAttachmentActions } from "../attachmentActions"
 import { describeRefusal } from "../describeRefusal"
 import type { SendTarget } from "../sendTarget"
+import { useWakeLock } from "./useWakeLock"
 
 interface VoiceRecording {
   store: StoreApi<RecorderState>
@@ -20,15 +22,14 @@ interface VoiceRecording {
   discardRecording: () => void
 }
 
-/** Connects one recorder to the screen, and explains its refusals. Unmounting discards its note. */
+/** Returns the recorder's commands as event handlers that explain its refusals. */
 export function useVoiceRecording({ contactId, replyToId, onSent }: SendTarget): VoiceRecording {
   const { t } = useTranslation()
   const vault = useVault()
   const showToast = useToast()
   const explainPermission = usePermissionPrompt()
   const { stopPlayback } = useAttachmentActions()
-  const [recorder] = useState(() => new VoiceNoteRecorder(vault))
-  useEffect(() => () => runInBackground(vault, recorder.discardRecording()), [recorder, vault])
+  const recorder = useRecorder()
 
   const start = useAction(async () => {
     // iOS plays no haptics once the microphone is open.
@@ -61,4 +62,18 @@ export function useVoiceRecording({ contactId, replyToId, onSent }: SendTarget):
     sendRecording: () => send.run(),
     discardRecording: () => discard.run(),
   }
+}
+
+/** Returns a recorder that stops when the screen is covered, and discards its note on unmount. */
+function useRecorder(): VoiceNoteRecorder {
+  const vault = useVault()
+  const isFocused = useIsFocused()
+  const [recorder] = useState(() => new VoiceNoteRecorder(vault))
+  useWakeLock(useStore(recorder.store, ({ status }) => status === "recording"))
+
+  useEffect(() => {
+    if (!isFocused) runInBackground(vault, recorder.stopRecording())
+  }, [isFocused, recorder, vault])
+  useEffect(() => () => runInBackground(vault, recorder.discardRecording()), [recorder, vault])
+  return recorder
 }
