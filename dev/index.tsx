@@ -1,5 +1,4 @@
 import "@expo/metro-runtime"
-import "./preview/preview.css"
 
 import { registerRootComponent } from "expo"
 
@@ -11,4 +10,9 @@ const MAX_PHONE_WIDTH = 700
 const deviceName = new URLSearchParams(location.search).get("device") ?? "A"
 const Root = window.innerWidth > MAX_PHONE_WIDTH ? Workbench : DeviceApp
 
-registerRootComponent(() => <Root deviceName={deviceName} />)
+registerRootComponent(() => (
+  <>
+    <link rel="stylesheet" href="/preview.css" />
+    <Root deviceName={deviceName} />
+  </>
+))

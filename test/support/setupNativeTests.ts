@@ -14,6 +14,11 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 )
 
+// Metro bundles this component's source. Its CommonJS build cannot be turned into worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+)
+
 // Jest lays nothing out, so FlashList is given the sizes of a phone and of its rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const measureScreen = () => ({ x: 0, y: 0, width: 390, height: 844 })
