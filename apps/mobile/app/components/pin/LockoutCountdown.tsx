@@ -1,14 +1,15 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
 
 import type { Lockout } from "@/core/auth/PinThrottle"
-import { MINUTE_MS, SECOND_MS } from "@/core/units"
+import { SECOND_MS } from "@/core/units"
 import { formatDuration } from "@/i18n/formatQuantity"
 import { useTheme } from "@/theme/context"
 
 import { ProgressRing } from "../ProgressRing"
 import { Text } from "../Text"
+import { describeLockout } from "./describePinRefusal"
 
 interface LockoutCountdownProps {
   lockout: Lockout
@@ -20,6 +21,7 @@ export function LockoutCountdown({ lockout, isCompact }: LockoutCountdownProps):
   const { colors } = useTheme()
   const { remainingMs, durationMs } = lockout
   const remainingSec = Math.ceil(remainingMs / SECOND_MS)
+  useEffect(() => AccessibilityInfo.announceForAccessibility(t("unlock.lockout.title")), [t])
 
   return (
     <>
@@ -38,9 +40,7 @@ export function LockoutCountdown({ lockout, isCompact }: LockoutCountdownProps):
         {t("unlock.lockout.title")}
       </Text>
       <Text color="secondaryText" isCentered>
-        {remainingMs > MINUTE_MS
-          ? t("unlock.lockout.minutes", { count: Math.ceil(remainingMs / MINUTE_MS) })
-          : t("unlock.lockout.seconds", { count: remainingSec })}
+        {describeLockout(lockout)}
       </Text>
     </>
   )

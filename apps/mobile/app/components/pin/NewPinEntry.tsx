@@ -2,6 +2,8 @@ import KeyRound from "lucide-react-native/icons/key-round"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { useBackButton } from "@/hooks/useBackButton"
+
 import { PinEntry, type PinEntryProps } from "./PinEntry"
 
 /** Asks for a new PIN twice, and calls `onSubmit` when both entries match. */
@@ -15,6 +17,7 @@ export function NewPinEntry({
   const { t } = useTranslation()
   const [firstPin, setFirstPin] = useState<string | null>(null)
   const isRepeating = firstPin !== null
+  useBackButton(() => setFirstPin(null), isRepeating)
 
   async function submitPin(pin: string): Promise<string | null> {
     if (!isRepeating) {

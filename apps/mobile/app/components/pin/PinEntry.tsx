@@ -118,6 +118,6 @@ const createStyles = ({ spacing }: Theme) =>
       padding: spacing.sm,
     },
     title: { marginTop: spacing.md, marginHorizontal: 60 },
-    message: { minHeight: 44, maxWidth: 320 },
+    message: { minHeight: 44, maxWidth: 280 },
     pad: { gap: spacing.lg, paddingBottom: spacing.xs },
   })

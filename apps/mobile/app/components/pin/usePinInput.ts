@@ -1,7 +1,8 @@
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { AccessibilityInfo } from "react-native"
 
 import { isValidPin, MAX_PIN_LENGTH } from "@/core/auth/pin"
+import { runInBackground } from "@/core/session/backgroundTask"
 import { useAction } from "@/hooks/useAction"
 import { useServices } from "@/hooks/useSession"
 import { waitForPaint } from "@/hooks/waitForPaint"
@@ -20,10 +21,25 @@ interface PinInput {
 }
 
 export function usePinInput(onSubmit: SubmitPin): PinInput {
-  const { haptics } = useServices()
+  const services = useServices()
+  const { appLifecycle, haptics } = services
   const [pin, setPin] = useState("")
   // A refused PIN is forgotten at once; its dots stay until the next key.
   const [refusal, setRefusal] = useState<{ message: string; digitCount: number } | null>(null)
+
+  // A screen recording would show which keys are pressed.
+  useEffect(
+    () => runInBackground({ services }, services.display.setCaptureBlocked(true)),
+    [services],
+  )
+  // Whoever opens the app next must not find a PIN that is ready to submit.
+  useEffect(
+    () =>
+      appLifecycle.subscribe((state) => {
+        if (state === "background") setPin("")
+      }),
+    [appLifecycle],
+  )
 
   const submission = useAction(async () => {
     await waitForPaint()

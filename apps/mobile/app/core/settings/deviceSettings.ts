@@ -5,12 +5,13 @@ import type { KeyValueStorage } from "@/services/keyValueStorage"
 import { PersistedValue } from "../storage/PersistedValue"
 
 export const DISGUISES = ["none", "calculator", "notes", "reminders", "sketch"] as const
+export const APPEARANCES = ["system", "light", "dark"] as const
 
 export type Disguise = (typeof DISGUISES)[number]
 
 const deviceSettingsSchema = z.object({
   disguise: z.enum(DISGUISES).default("none"),
-  appearance: z.enum(["system", "light", "dark"]).default("system"),
+  appearance: z.enum(APPEARANCES).default("system"),
   sendCrashReports: z.boolean().default(false),
 })
 

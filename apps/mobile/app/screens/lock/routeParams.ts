@@ -1,1 +1,1 @@
-export type LockRouteParams = { Lock: undefined }
+export type LockRouteParams = { Lock: undefined; KeysMissing: undefined }

@@ -1,1 +1,12 @@
-export type SettingsRouteParams = { ChangePin: undefined }
+export type SettingsRouteParams = {
+  ChangePin: undefined
+  EnableBiometrics: { sensorName: string }
+  Decoy: undefined
+  SetDecoyPin: undefined
+  RemoveDecoy: undefined
+  PanicShake: undefined
+  Appearance: undefined
+  Storage: undefined
+  Protection: undefined
+  EmergencyClear: undefined
+}
