@@ -1,1 +1,164 @@
-export const contacts = {} as const
+export const contacts = {
+  title: "Contacts",
+  hiddenCount: "{{count}} hidden",
+  noneHidden: "None yet",
+  unnamed: "No name",
+  add: "Add a contact",
+  search: "Search contacts",
+  empty: {
+    title: "No private contacts yet",
+    message: "Move someone here from your phone’s contacts. You can still call and message them.",
+  },
+  noMatches: { title: "No matches", message: "Try part of a name, number, email or note." },
+  permission: {
+    title: "Allow access to your contacts",
+    message:
+      "Alcove reads only the contacts you choose, and removes or restores them only when you ask.",
+  },
+  import: {
+    merged: "Already in your vault. Anything new was added.",
+    inaccessible: {
+      title: "Alcove can’t see this contact",
+      message:
+        "You’ve shared only some of your contacts. Add this one in settings, then try again.",
+    },
+    unreadable:
+      "Your phone couldn’t read this contact. Check its dates in your contacts app, then try again.",
+  },
+  systemEntry: {
+    notice: {
+      title: "Still in your phone’s contacts",
+      message: "Anyone who opens your contacts app can see this person.",
+    },
+    review: "Delete from phone",
+    title: "Delete {{name}} from your phone’s contacts?",
+    message:
+      "A copy is safe in your vault. This also deletes the contact from accounts that sync with this phone, such as Google or iCloud, and from their other devices.",
+    neverCopied: "Groups, ringtones and custom fields can’t be copied and will be lost.",
+    noteUnreadable:
+      "This phone doesn’t let Alcove read a contact’s notes. If there is one, copy it over first.",
+    differences: "These differ from your vault’s copy and will be lost: {{fields}}.",
+    keep: "Keep on phone",
+    deleted: "Deleted from your phone’s contacts",
+    missing: "Alcove can’t find this person in your phone’s contacts any more.",
+    changed: "This contact just changed on your phone, so it wasn’t deleted.",
+    rejected: "Your phone didn’t delete this contact. Delete it in your contacts app.",
+  },
+  channels: { call: "Call", message: "Message", email: "Email" },
+  noApp: "No app on this phone can do that.",
+  traceNote:
+    "Calls, texts and emails go through your phone’s own apps and show up in their history.",
+  addNote: "Add a note",
+  editNote: "Edit note",
+  draft: {
+    title: "You have unsaved changes",
+    message: "Alcove locked while you were editing this contact.",
+    resume: "Continue editing",
+  },
+  restore: {
+    action: "Restore to phone",
+    title: "Restore {{name}}?",
+    message:
+      "This contact, with its note, leaves your vault and goes back to your phone’s contacts and the accounts that sync with them.",
+    duplicateWarning:
+      "If you’ve changed it here, it’s added beside the one that’s still on your phone.",
+    confirm: "Restore",
+    restored: "Restored to your phone’s contacts",
+    rejected: "Your phone didn’t accept this contact. It’s still in your vault.",
+    partial: {
+      title: "Restored, but not all of it",
+      message:
+        "Your phone’s contacts didn’t take: {{fields}}. Your vault’s copy is the only one that has everything.",
+      confirmLabel: "Delete vault copy",
+      cancelLabel: "Keep vault copy",
+    },
+  },
+  deletion: {
+    action: "Delete contact",
+    title: "Delete {{name}}?",
+    onlyCopy:
+      "This contact isn’t in your phone’s contacts. Its details, photo and note will be gone for good.",
+    vaultCopy:
+      "Your vault’s copy and its note will be gone for good. The one in your phone’s contacts stays.",
+    deleted: "Contact deleted",
+  },
+  edit: {
+    title: "Edit contact",
+    moreFields: "More name and work fields",
+    chooseLabel: "Label",
+    customLabel: "Custom label",
+    labelButton: "{{label}}, label of {{entry}}",
+    entry: "{{field}} {{number}}",
+    remove: "Remove {{entry}}",
+    add: {
+      phones: "Add phone",
+      emails: "Add email",
+      addresses: "Add address",
+      dates: "Add date",
+      urls: "Add website",
+    },
+    nameMissing: "Enter a name, a company or a number.",
+    invalid: {
+      phones: "A phone number needs at least one digit.",
+      emails: "Enter an address like name@example.com.",
+      dates: "Enter a real day and month. The year is optional, and has four digits.",
+    },
+    leave: {
+      title: "Discard your changes?",
+      message: "What you changed here hasn’t been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+    },
+  },
+  fields: {
+    prefix: "Name prefix",
+    givenName: "First name",
+    middleName: "Middle name",
+    familyName: "Last name",
+    suffix: "Name suffix",
+    nickname: "Nickname",
+    maidenName: "Previous last name",
+    phoneticGivenName: "Phonetic first name",
+    phoneticMiddleName: "Phonetic middle name",
+    phoneticFamilyName: "Phonetic last name",
+    company: "Company",
+    phoneticCompanyName: "Phonetic company name",
+    department: "Department",
+    jobTitle: "Job title",
+    note: "Note",
+    photo: "Photo",
+    phones: "Phone",
+    emails: "Email",
+    addresses: "Address",
+    dates: "Date",
+    urls: "Website",
+    relations: "Related person",
+    otherNames: "Other name",
+    socialProfiles: "Social profile",
+    messengers: "Messenger",
+  },
+  parts: {
+    street: "Street",
+    city: "City",
+    region: "State or region",
+    postcode: "Postcode",
+    country: "Country",
+    service: "Service",
+    username: "Username",
+    url: "Link",
+    day: "Day",
+    month: "Month",
+    year: "Year",
+  },
+  /** The system's label names that don't read well as they are. */
+  labels: {
+    faxHome: "Home fax",
+    faxWork: "Work fax",
+    appleWatch: "Apple Watch",
+    iPhone: "iPhone",
+    iCloud: "iCloud",
+    homepage: "Website",
+    default: "Nickname",
+  },
+  calendarDate: "Day {{day}} of month {{month}} ({{calendar}} calendar)",
+} as const

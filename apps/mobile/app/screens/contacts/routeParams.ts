@@ -1,1 +1,5 @@
-export type ContactRouteParams = { Contacts: undefined }
+export type ContactRouteParams = {
+  Contacts: undefined
+  ContactDetails: { contactId: string }
+  EditContact: { contactId: string; isNoteOnly?: boolean }
+}
