@@ -9,6 +9,7 @@ import { FakeSecureStorage } from "../fakes/FakeSecureStorage"
 import { FakeSystem } from "../fakes/FakeSystem"
 import { InMemoryKeyValueStorage } from "../fakes/InMemoryKeyValueStorage"
 import { loadSodium } from "../fakes/loadSodium"
+import { addSampleContacts } from "../samples/addSampleContacts"
 import { addSampleMedia } from "../samples/addSampleMedia"
 import { browserClock } from "./services/browserClock"
 import { BrowserFileSystem } from "./services/BrowserFileSystem"
@@ -70,7 +71,10 @@ export async function createPreviewDevice(deviceName: string): Promise<PreviewDe
     VideoSurface: createVideoSurface(fileSystem),
   }
   services.crashReporter.subscribe(console.error)
-  if (isNewDevice) await addSampleMedia(services.gallery)
+  if (isNewDevice) {
+    addSampleContacts(services.addressBook)
+    await addSampleMedia(services.gallery)
+  }
   return { services, system, promptHandler }
 }
 
