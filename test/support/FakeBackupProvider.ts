@@ -26,6 +26,7 @@ export class FakeBackupProvider implements BackupProvider, BackupStore {
   constructor(
     readonly system: FakeSystem,
     readonly archives: Map<string, Uint8Array>,
+    private readonly network: { isOnline: boolean },
   ) {}
 
   async signIn(): Promise<string | null> {
@@ -79,10 +80,11 @@ export class FakeBackupProvider implements BackupProvider, BackupStore {
     this.archives.delete(id)
   }
 
-  async simulateRequest(signal: AbortSignal | undefined): Promise<void> {
+  private async simulateRequest(signal: AbortSignal | undefined): Promise<void> {
     throwIfAborted(signal)
     const { clock } = this.system.params
     if (this.requestDelayMs > 0) await waitForDelay(clock, this.requestDelayMs, signal)
+    if (!this.network.isOnline) throw new BackupError({ status: "offline" })
     if (this.failure) throw new BackupError(this.failure)
   }
 }

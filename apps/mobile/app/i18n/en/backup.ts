@@ -121,10 +121,9 @@ export const backup = {
     source: {
       title: "Bring it all back",
       message: "Your albums, contacts and chats return as they were when you backed up.",
-      heading: "Where is your backup?",
-      notConfigured: "Not set up in this version",
-      file: "A backup file",
-      searching: "Looking for backups…",
+      drive: "From Google Drive",
+      file: "From a file",
+      notConfigured: "Google Drive isn’t set up in this version.",
     },
     pin: {
       title: "Enter the backup’s PIN",

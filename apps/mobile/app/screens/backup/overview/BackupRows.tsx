@@ -23,27 +23,43 @@ export function BackupRows(props: BackupSectionProps): ReactElement {
   const { isConfigured } = useServices().backupProvider
   const hasRecoveryKey = props.state.recoveryKey !== null
   const { isBusy } = props.actions
+  const footnote = hasRecoveryKey ? t("backup.footnoteWithKey") : t("backup.footnote")
 
+  const restoreRow = (
+    <Row
+      icon={CloudDownload}
+      title={t("backup.restore.title")}
+      isDisabled={isBusy}
+      onPress={() => navigation.navigate("Restore")}
+    />
+  )
+  const recoveryKeyRow = (
+    <Row
+      icon={KeyRound}
+      title={t("backup.recoveryKey.title")}
+      value={hasRecoveryKey ? t("common.on") : t("common.off")}
+      isDisabled={isBusy}
+      onPress={() => navigation.navigate("RecoveryKey")}
+    />
+  )
+
+  if (!isConfigured) {
+    return (
+      <RowGroup footnote={footnote}>
+        {recoveryKeyRow}
+        {restoreRow}
+      </RowGroup>
+    )
+  }
   return (
     <>
-      <RowGroup footnote={hasRecoveryKey ? t("backup.footnoteWithKey") : t("backup.footnote")}>
-        {isConfigured && <AccountRows {...props} />}
-        <Row
-          icon={CloudDownload}
-          title={t("backup.restore.title")}
-          isDisabled={isBusy}
-          onPress={() => navigation.navigate("Restore")}
-        />
+      <RowGroup footnote={footnote}>
+        <AccountRows {...props} />
+        {restoreRow}
       </RowGroup>
       <RowGroup>
-        <Row
-          icon={KeyRound}
-          title={t("backup.recoveryKey.title")}
-          value={hasRecoveryKey ? t("common.on") : t("common.off")}
-          isDisabled={isBusy}
-          onPress={() => navigation.navigate("RecoveryKey")}
-        />
-        {isConfigured && <ArchiveRows {...props} />}
+        {recoveryKeyRow}
+        <ArchiveRows {...props} />
       </RowGroup>
     </>
   )

@@ -55,8 +55,9 @@ export function BackupScreen(): ReactElement {
     )
   }
 
+  // The key scrolls a new failure into view.
   return (
-    <ScrollScreen header={<ScreenHeader title={t("backup.title")} />}>
+    <ScrollScreen key={actions.failure?.status} header={<ScreenHeader title={t("backup.title")} />}>
       {isPending && <SkeletonRows />}
       {isError && <LoadErrorState onRetry={refetch} />}
       {state && (

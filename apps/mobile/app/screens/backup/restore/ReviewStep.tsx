@@ -78,6 +78,7 @@ export function ReviewStep({ archives, initialArchive, onBack }: ReviewStepProps
       onPress={restore.requestRestore}
     />
   )
+  // The key scrolls the progress, or a new failure, into view.
   return (
     <ScrollScreen key={phase} header={header} footer={footer}>
       {failure && <FailureNotice failure={failure} />}

@@ -4,10 +4,11 @@ import HardDrive from "lucide-react-native/icons/hard-drive"
 import { type ReactElement, useContext, useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { Button } from "@/components/Button"
+import { Hero } from "@/components/Hero"
 import { ScreenHeader } from "@/components/layout/ScreenHeader"
 import { ScrollScreen } from "@/components/layout/ScrollScreen"
-import { Row } from "@/components/rows/Row"
-import { RowGroup } from "@/components/rows/RowGroup"
+import { Text } from "@/components/Text"
 import type { BackupFailure } from "@/core/backup/failures"
 import {
   chooseDriveSources,
@@ -19,52 +20,60 @@ import { useServices } from "@/hooks/useSession"
 import { UnlockedVaultContext } from "@/hooks/useVault"
 
 import { FailureNotice } from "../FailureNotice"
-import { StatusCard } from "../StatusCard"
 
-export function SourceStep({
-  onChosen,
-}: {
+interface SourceStepProps {
   onChosen: (chosen: ChosenSources) => void
-}): ReactElement {
+}
+
+export function SourceStep({ onChosen }: SourceStepProps): ReactElement {
   const { t } = useTranslation()
   const services = useServices()
   const vault = useContext(UnlockedVaultContext)
   const [failure, setFailure] = useState<BackupFailure | null>(null)
   const { isConfigured } = services.backupProvider
 
-  const choice = useAction(async (chooseSources: typeof chooseDriveSources) => {
+  async function runChoice(chooseSources: typeof chooseDriveSources): Promise<void> {
     setFailure(null)
     const result = await chooseSources(services, vault)
     if (result.status === "drive" || result.status === "file") onChosen(result)
     else if (result.status !== "cancelled") setFailure(result)
-  })
+  }
+  const driveChoice = useAction(() => runChoice(chooseDriveSources))
+  const fileChoice = useAction(() => runChoice(chooseFileSource))
 
-  return (
-    <ScrollScreen header={<ScreenHeader title={t("backup.restore.title")} />}>
-      {failure && <FailureNotice failure={failure} />}
-      <StatusCard
-        icon={CloudDownload}
-        title={
-          choice.isPending ? t("backup.restore.source.searching") : t("backup.restore.source.title")
-        }
-        message={t("backup.restore.source.message")}
-        isBusy={choice.isPending}
-      />
-      <RowGroup title={t("backup.restore.source.heading")}>
-        <Row
+  const footer = (
+    <>
+      {isConfigured ? (
+        <Button
+          label={t("backup.restore.source.drive")}
           icon={HardDrive}
-          title={t("backup.drive.title")}
-          description={isConfigured ? undefined : t("backup.restore.source.notConfigured")}
-          isDisabled={!isConfigured || choice.isPending}
-          onPress={() => choice.run(chooseDriveSources)}
+          isBusy={driveChoice.isPending}
+          isDisabled={fileChoice.isPending}
+          onPress={driveChoice.run}
         />
-        <Row
-          icon={FileLock}
-          title={t("backup.restore.source.file")}
-          isDisabled={choice.isPending}
-          onPress={() => choice.run(chooseFileSource)}
-        />
-      </RowGroup>
+      ) : (
+        <Text variant="caption" isCentered>
+          {t("backup.restore.source.notConfigured")}
+        </Text>
+      )}
+      <Button
+        label={t("backup.restore.source.file")}
+        icon={FileLock}
+        variant={isConfigured ? "secondary" : "primary"}
+        isBusy={fileChoice.isPending}
+        isDisabled={driveChoice.isPending}
+        onPress={fileChoice.run}
+      />
+    </>
+  )
+  return (
+    <ScrollScreen header={<ScreenHeader title={t("backup.restore.title")} />} footer={footer}>
+      {failure && <FailureNotice failure={failure} />}
+      <Hero
+        icon={CloudDownload}
+        title={t("backup.restore.source.title")}
+        message={t("backup.restore.source.message")}
+      />
     </ScrollScreen>
   )
 }
