@@ -74,6 +74,15 @@ test("calculator", async ({ device }) => {
   await pressCalculatorKeys(device, "=2/3=")
   await device.pressButton("History")
   await captureState(device, "disguise/calculator-history")
+
+  await device.pressButton("Keypad")
+  // The vault never opens, which holds the pre-filled Lock on screen.
+  await device.runOnDevice(({ services }) => {
+    services.databaseDriver.openConnection = () => new Promise(() => undefined)
+  })
+  await pressCalculatorKeys(device, `${REAL_PIN}=`)
+  await device.getText("Enter your PIN").waitFor()
+  await captureState(device, "disguise/calculator-unlocking")
 })
 
 test("notes", async ({ device }) => {

@@ -1,4 +1,4 @@
-import { extendPath, finishPath, startPath } from "./sketches"
+import { extendPath, finishPath, fitPage, startPath } from "./sketches"
 
 describe("stroke paths", () => {
   it("gives a tap a segment, so that it draws a dot", () => {
@@ -20,5 +20,20 @@ describe("stroke paths", () => {
     const path = startPath({ x: 0, y: 0 })
 
     expect(extendPath(path, { x: 1, y: 1 })).toBe(path)
+  })
+})
+
+describe("fitPage", () => {
+  it.each([
+    [
+      { width: 400, height: 300 },
+      { width: 800, height: 600 },
+    ],
+    [
+      { width: 700, height: 900 },
+      { width: 700, height: 900 },
+    ],
+  ])("shows a whole 400 × 600 page on a canvas of %j", (canvas, expected) => {
+    expect(fitPage({ width: 400, height: 600 }, canvas)).toEqual(expected)
   })
 })

@@ -11,20 +11,21 @@ const MIN_POINT_DISTANCE = 2
 const strokeSchema = z.object({
   color: z.enum([...PEN_COLORS, "paper"]),
   width: z.number(),
-  /** SVG path data, in points from the canvas's top left corner. */
+  /** SVG path data, in points from the page's top left corner. */
   path: z.string(),
 })
 
 const sketchSchema = z.object({
   id: z.string(),
   strokes: z.array(strokeSchema),
-  canvasSize: z.object({ width: z.number(), height: z.number() }),
+  pageSize: z.object({ width: z.number(), height: z.number() }),
   updatedAt: z.number(),
 })
 
 export type PenColor = (typeof PEN_COLORS)[number]
 export type Stroke = z.output<typeof strokeSchema>
 export type Sketch = z.output<typeof sketchSchema>
+export type Size = Sketch["pageSize"]
 
 export const sketchRecordType: RecordType<Sketch> = {
   keyPrefix: "sketches/",
@@ -45,6 +46,12 @@ export interface OpenPath {
 
 export function sortSketches(sketches: Sketch[]): Sketch[] {
   return [...sketches].sort((first, second) => second.updatedAt - first.updatedAt)
+}
+
+/** Returns the page area that `canvas` shows. It zooms out for a page from a larger window. */
+export function fitPage(page: Size, canvas: Size): Size {
+  const scale = Math.max(1, page.width / canvas.width, page.height / canvas.height)
+  return { width: canvas.width * scale, height: canvas.height * scale }
 }
 
 /** The short first segment makes a tap draw a dot. */

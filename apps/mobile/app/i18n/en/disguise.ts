@@ -74,7 +74,7 @@ export const disguise = {
     keypad: "Keypad",
     calculation: "{{expression}} = {{result}}",
     clearHistory: "Clear history",
-    emptyHistory: { title: "No history", message: "Your calculations will appear here." },
+    emptyHistory: { title: "No history", message: "Calculations will appear here." },
   },
 
   notes: {
@@ -85,7 +85,7 @@ export const disguise = {
     bodyField: "Note",
     bodyPlaceholder: "Start writing",
     empty: { title: "No notes yet", message: "Tap the pencil to write your first one." },
-    noMatches: { title: "No results", message: "Check the spelling, or try another word." },
+    noMatches: { title: "No results", message: "Try a different word." },
   },
 
   reminders: {
@@ -98,7 +98,7 @@ export const disguise = {
     groups: { overdue: "Overdue", today: "Today", upcoming: "Upcoming", completed: "Completed" },
     clear: "Clear",
     cleared: "Completed reminders cleared",
-    empty: { title: "Nothing to do", message: "Add a reminder and it will show up here." },
+    empty: { title: "Nothing to do", message: "Tap New reminder to add one." },
     date: "Date",
     time: "Time",
     notSet: "None",

@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet, View } from "react-native"
 
-import type { CalculatorState } from "@/core/disguise/calculator/calculatorState"
+import { applyKey, type CalculatorState } from "@/core/disguise/calculator/calculatorState"
 import { formatExpression, formatValue } from "@/core/disguise/calculator/formatExpression"
 
 import { type PaletteColor, SystemText } from "../components/SystemText"
@@ -19,15 +19,14 @@ interface CalculatorDisplayProps {
 
 export function CalculatorDisplay({ state, width }: CalculatorDisplayProps): ReactElement {
   const { t } = useTranslation()
-  const { outcome, previousTerms } = state
-  const expression = formatExpression(state)
-  const expressionFontSize = width * 0.075
+  const { outcome } = state
+  const secondaryFontSize = width * 0.075
   const mainFontSize = width * 0.22
   // Reserving both lines keeps the keys still on a short screen.
-  const minHeight = (expressionFontSize + mainFontSize) * LINE_HEIGHT
+  const minHeight = (secondaryFontSize + mainFontSize) * LINE_HEIGHT
 
   function getMainText(): string {
-    if (!outcome) return expression
+    if (!outcome) return formatExpression(state)
     if (outcome.status === "value") return formatValue(outcome.value)
     return t(`disguise.calculator.errors.${outcome.status}`)
   }
@@ -35,11 +34,11 @@ export function CalculatorDisplay({ state, width }: CalculatorDisplayProps): Rea
   return (
     <View style={[styles.display, { minHeight }]}>
       <DisplayLine
-        text={outcome && previousTerms.length > 0 ? expression : ""}
+        text={getSecondaryText(state)}
         color="secondaryText"
         width={width}
         minFontSize={17}
-        maxFontSize={expressionFontSize}
+        maxFontSize={secondaryFontSize}
       />
       <View testID="calculator-display" aria-live="polite">
         <DisplayLine
@@ -52,6 +51,14 @@ export function CalculatorDisplay({ state, width }: CalculatorDisplayProps): Rea
       </View>
     </View>
   )
+}
+
+/** Returns the running result while an expression is being typed, and the expression after "=". */
+function getSecondaryText(state: CalculatorState): string {
+  const { outcome, previousTerms } = state.outcome ? state : applyKey(state, "equals")
+  if (previousTerms.length === 0) return ""
+  if (state.outcome) return formatExpression(state)
+  return outcome?.status === "value" ? `= ${formatValue(outcome.value)}` : ""
 }
 
 interface DisplayLineProps {

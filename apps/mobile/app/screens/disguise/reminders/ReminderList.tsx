@@ -13,6 +13,7 @@ import { SystemButton, TOUCH_TARGET } from "../components/SystemButton"
 import { SystemEmptyState } from "../components/SystemEmptyState"
 import { SystemText } from "../components/SystemText"
 import { TitleBar, type TitleGestureProps } from "../components/TitleBar"
+import { usePalette } from "../usePalette"
 import type { RecordCollection } from "../useRecords"
 import { ReminderRow } from "./ReminderRow"
 
@@ -33,6 +34,7 @@ export function ReminderList({
   onTitleLongPress,
 }: ReminderListProps): ReactElement {
   const { t } = useTranslation()
+  const palette = usePalette()
   const nowMs = useNow()
   const marginBottom = useBottomInset()
   const items = groupReminders(reminders.records, nowMs).flatMap((group) =>
@@ -83,7 +85,7 @@ export function ReminderList({
         icon={CirclePlus}
         label={t("disguise.reminders.create")}
         onPress={() => onOpen(reminders.generateRecordId())}
-        style={[styles.createButton, { marginBottom }]}
+        style={[styles.createButton, { marginBottom, borderTopColor: palette.fill }]}
       />
     </>
   )
@@ -122,5 +124,12 @@ const styles = StyleSheet.create({
     paddingLeft: 20,
     paddingRight: 10,
   },
-  createButton: { justifyContent: "flex-start", gap: 10, marginHorizontal: 10, marginTop: 8 },
+  createButton: {
+    justifyContent: "flex-start",
+    gap: 10,
+    minHeight: 52,
+    paddingHorizontal: 20,
+    paddingTop: 6,
+    borderTopWidth: 1,
+  },
 })

@@ -9,7 +9,7 @@ import {
   extendPath,
   finishPath,
   type OpenPath,
-  type Sketch,
+  type Size,
   startPath,
   type Stroke,
 } from "@/core/disguise/sketches"
@@ -20,13 +20,18 @@ import { SystemEmptyState } from "../components/SystemEmptyState"
 
 interface SketchCanvasProps {
   strokes: Stroke[]
+  pageSize: Size
+  /** Page units per point on the screen. */
+  scale: number
   strokeStyle: StrokeStyle
   onStroke: (stroke: Stroke) => void
-  onResize: (size: Sketch["canvasSize"]) => void
+  onResize: (size: Size) => void
 }
 
 export function SketchCanvas({
   strokes,
+  pageSize,
+  scale,
   strokeStyle,
   onStroke,
   onResize,
@@ -41,8 +46,10 @@ export function SketchCanvas({
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin((point) => pathStore.setState(startPath(point), true))
-    .onUpdate((point) => pathStore.setState((path) => path && extendPath(path, point), true))
+    .onBegin(({ x, y }) => pathStore.setState(startPath({ x: x * scale, y: y * scale }), true))
+    .onUpdate(({ x, y }) =>
+      pathStore.setState((path) => path && extendPath(path, { x: x * scale, y: y * scale }), true),
+    )
     .onFinalize(() => {
       const path = pathStore.getState()
       if (path) onStroke({ ...strokeStyle, path: finishPath(path) })
@@ -67,13 +74,18 @@ export function SketchCanvas({
             message={t("disguise.sketch.blank.message")}
           />
         )}
-        <StrokeLayer strokes={strokes} />
-        {openPath && <StrokeLayer strokes={[{ ...strokeStyle, path: finishPath(openPath) }]} />}
+        <StrokeLayer pageSize={pageSize} strokes={strokes} />
+        {openPath && (
+          <StrokeLayer
+            pageSize={pageSize}
+            strokes={[{ ...strokeStyle, path: finishPath(openPath) }]}
+          />
+        )}
       </View>
     </GestureDetector>
   )
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: "hidden", pointerEvents: "box-only" },
+  canvas: { flex: 1, minHeight: 80, overflow: "hidden", pointerEvents: "box-only" },
 })

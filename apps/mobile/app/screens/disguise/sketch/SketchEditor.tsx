@@ -3,8 +3,9 @@ import Redo2 from "lucide-react-native/icons/redo-2"
 import Undo2 from "lucide-react-native/icons/undo-2"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { useWindowDimensions } from "react-native"
 
-import type { Sketch } from "@/core/disguise/sketches"
+import { fitPage, type Size, type Sketch } from "@/core/disguise/sketches"
 import { useServices } from "@/hooks/useSession"
 
 import { SystemIconButton } from "../components/SystemButton"
@@ -30,9 +31,11 @@ export function SketchEditor({
   const { t } = useTranslation()
   const { clock } = useServices()
   const [brush, setBrush] = useState(INITIAL_BRUSH)
-  const [canvasSize, setCanvasSize] = useState({ width: 0, height: 0 })
-  const history = useUndoHistory(sketches.findRecord(sketchId)?.strokes ?? [], (strokes) =>
-    sketches.saveRecord({ id: sketchId, strokes, canvasSize, updatedAt: clock.getCurrentTimeMs() }),
+  const [canvasSize, setCanvasSize] = useState<Size>(useWindowDimensions())
+  const [initialSketch] = useState(sketches.findRecord(sketchId))
+  const pageSize = fitPage(initialSketch?.pageSize ?? canvasSize, canvasSize)
+  const history = useUndoHistory(initialSketch?.strokes ?? [], (strokes) =>
+    sketches.saveRecord({ id: sketchId, strokes, pageSize, updatedAt: clock.getCurrentTimeMs() }),
   )
 
   return (
@@ -65,6 +68,8 @@ export function SketchEditor({
       </TitleBar>
       <SketchCanvas
         strokes={history.value}
+        pageSize={pageSize}
+        scale={pageSize.width / canvasSize.width}
         strokeStyle={getStrokeStyle(brush)}
         onStroke={(stroke) => history.applyChange((strokes) => [...strokes, stroke])}
         onResize={setCanvasSize}

@@ -77,7 +77,6 @@ interface SketchCardProps {
 function SketchCard({ sketch, time, onPress, onDelete }: SketchCardProps): ReactElement {
   const styles = usePaletteStyles(createStyles)
   const { t } = useTranslation()
-  const { width, height } = sketch.canvasSize
 
   return (
     <View style={styles.card}>
@@ -86,7 +85,7 @@ function SketchCard({ sketch, time, onPress, onDelete }: SketchCardProps): React
         onPress={onPress}
         style={styles.thumbnail}
       >
-        <StrokeLayer strokes={sketch.strokes} viewBox={`0 0 ${width} ${height}`} />
+        <StrokeLayer strokes={sketch.strokes} pageSize={sketch.pageSize} />
       </SystemPressable>
       <View style={styles.footer}>
         <SystemText variant="caption" color="secondaryText" style={styles.time}>
