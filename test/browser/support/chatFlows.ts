@@ -61,3 +61,7 @@ export async function chooseMessageAction(device: BrowserDevice, label: string, 
   await device.longPress(getMessage(device, label))
   await device.pressButton(action)
 }
+
+export async function setOnline({ page }: BrowserDevice, isOnline: boolean): Promise<void> {
+  await page.evaluate((value) => window.previewDevice?.services.network.setOnline(value), isOnline)
+}

@@ -121,6 +121,8 @@ export const chat = {
     intro: "End-to-end encrypted. Only the two of you can read this chat.",
     unreadMarker_one: "{{count}} unread message",
     unreadMarker_other: "{{count}} unread messages",
+    newMessages_one: "New message",
+    newMessages_other: "{{count}} new messages",
     jumpToLatest_zero: "Jump to latest",
     jumpToLatest: "Jump to latest, {{count}} unread",
     ended: {
@@ -237,7 +239,7 @@ export const chat = {
     resetKeys: "Reset chat keys",
     resetTitle: "Reset chat keys?",
     resetMessage:
-      "Do this if you think someone copied your phone or backup. Your messages stay. Every safety number changes, so each contact needs verifying again.",
+      "New keys will protect your chats, and your messages stay. Every safety number changes, so each contact needs verifying again.",
     resetConfirm: "Reset keys",
     resetDone: "Chat keys were reset",
   },

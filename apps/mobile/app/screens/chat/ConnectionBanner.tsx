@@ -42,7 +42,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       justifyContent: "center",
       gap: spacing.sm,
       marginHorizontal: spacing.gutter,
-      marginBottom: spacing.xs,
+      marginBottom: spacing.sm,
       paddingHorizontal: spacing.md,
       paddingVertical: 6,
       borderRadius: radius.field,

@@ -56,7 +56,7 @@ export function Composer(props: ComposerProps): ReactElement {
             style={[styles.input, styles.fill]}
           />
         </View>
-        {text === "" && !isEditing ? (
+        {isRecording || (text === "" && !isEditing) ? (
           <VoiceRecorder {...attachmentProps} onRecordingChange={setIsRecording} />
         ) : (
           <IconButton

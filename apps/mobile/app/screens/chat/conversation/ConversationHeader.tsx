@@ -21,6 +21,7 @@ import { useStyles } from "@/theme/context"
 import type { Theme } from "@/theme/theme"
 
 import { useIsPeerTyping } from "../chatQueries"
+import { ConnectionBanner } from "../ConnectionBanner"
 import { ContactName } from "../ContactName"
 import { getContactName } from "../describeMessage"
 
@@ -34,17 +35,22 @@ export function ConversationHeader({ contact }: { contact: ChatContact }): React
   }
 
   return (
-    <ScreenHeader
-      actions={<IconButton icon={Ellipsis} label={t("chat.details.title")} onPress={openDetails} />}
-    >
-      <Touchable onPress={openDetails} style={styles.contact}>
-        <Avatar name={getContactName(contact)} size={42} />
-        <View style={styles.lines}>
-          <ContactName contact={contact} />
-          <PeerStatus contact={contact} />
-        </View>
-      </Touchable>
-    </ScreenHeader>
+    <View style={styles.header}>
+      <ScreenHeader
+        actions={
+          <IconButton icon={Ellipsis} label={t("chat.details.title")} onPress={openDetails} />
+        }
+      >
+        <Touchable onPress={openDetails} style={styles.contact}>
+          <Avatar name={getContactName(contact)} size={42} />
+          <View style={styles.lines}>
+            <ContactName contact={contact} />
+            <PeerStatus contact={contact} />
+          </View>
+        </Touchable>
+      </ScreenHeader>
+      <ConnectionBanner />
+    </View>
   )
 }
 
@@ -72,8 +78,9 @@ function describePresence({ isOnline, lastSeenAt }: Presence, nowMs: number): st
   return i18n.t("chat.conversation.lastSeen", { time })
 }
 
-const createStyles = ({ size, spacing }: Theme) =>
+const createStyles = ({ colors, size, spacing }: Theme) =>
   StyleSheet.create({
+    header: { borderBottomWidth: 1, borderBottomColor: colors.border },
     contact: {
       minHeight: size.touchTarget,
       flexDirection: "row",

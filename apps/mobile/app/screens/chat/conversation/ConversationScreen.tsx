@@ -11,7 +11,6 @@ import type { RouteProps } from "@/navigators/stack"
 import { AttachmentHost } from "@/screens/attachments/AttachmentHost"
 
 import { useChatContact } from "../chatQueries"
-import { ConnectionBanner } from "../ConnectionBanner"
 import { getContactName } from "../describeMessage"
 import { Conversation, type InitialPosition } from "./Conversation"
 import { ConversationHeader } from "./ConversationHeader"
@@ -40,7 +39,6 @@ export function ConversationScreen({ route }: RouteProps<"Conversation">): React
   return (
     <Screen hasBackdrop={false}>
       <ConversationHeader contact={contact} />
-      <ConnectionBanner />
       <AttachmentHost key={contactId} contactName={getContactName(contact)}>
         <Conversation contact={contact} initialPosition={positionQuery.data} />
       </AttachmentHost>

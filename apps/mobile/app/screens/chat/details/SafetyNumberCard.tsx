@@ -88,11 +88,11 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       borderRadius: radius.field,
       backgroundColor: colors.surfaceRaised,
     },
-    // Four columns, or fewer where large text needs more width.
+    // Four columns, or fewer on a narrow phone or with large text.
     group: {
       flexGrow: 1,
       minWidth: "24%",
-      paddingHorizontal: 2,
+      paddingHorizontal: 6,
       paddingVertical: 5,
       fontVariant: ["tabular-nums"],
     },

@@ -1,4 +1,4 @@
-import MessageCircleHeart from "lucide-react-native/icons/message-circle-heart"
+import MessagesSquare from "lucide-react-native/icons/messages-square"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet, View } from "react-native"
@@ -31,7 +31,7 @@ export function HistoryPlaceholder({ history }: { history: PagedHistory }): Reac
         <LoadErrorState onRetry={history.reloadRange} />
       ) : (
         <EmptyState
-          icon={MessageCircleHeart}
+          icon={MessagesSquare}
           title={t("chat.conversation.empty.title")}
           message={t("chat.conversation.empty.message", { name: contactName })}
         />

@@ -51,6 +51,16 @@ export async function loadRange(
   }
 }
 
+/** The newer side is extended before it is full, so that it has room for arriving messages. */
+export function shouldExtendRange(
+  { range, messages, hasOlder }: LoadedRange,
+  direction: PagingDirection,
+): boolean {
+  if (direction === "older") return hasOlder
+  const newerMessages = messages.filter(({ sequence }) => sequence >= range.anchor)
+  return range.newerCount - newerMessages.length < PAGE_SIZE / 2
+}
+
 /**
  * Adds a page, or drops the far end of a full range. Either way the row count changes, which
  * FlashList requires before it searches for the row that it keeps in position.

@@ -9,6 +9,7 @@ import {
   type LoadedRange,
   loadRange,
   type PagingDirection,
+  shouldExtendRange,
 } from "./historyRange"
 
 export interface PagedHistory {
@@ -37,8 +38,7 @@ export function useHistory(contactId: string, initialAnchor: number): PagedHisto
     isError,
     reloadRange: refetch,
     loadPage(direction) {
-      const hasPage = direction === "older" ? data?.hasOlder : data?.hasNewer
-      if (!data || !hasPage || isPlaceholderData) return
+      if (!data || isPlaceholderData || !shouldExtendRange(data, direction)) return
       setRequest({ range: extendRange(data, direction), jumpCount })
     },
     jumpToAnchor: (anchor) => setRequest({ range: createRange(anchor), jumpCount: jumpCount + 1 }),

@@ -45,6 +45,7 @@ export function MessageBubble({ isGroupStart, ref, ...props }: MessageBubbleProp
   const windowWidth = useWindowDimensions().width
   const mediaWidth = Math.min(MAX_MEDIA_WIDTH, Math.round(MEDIA_WIDTH_RATIO * windowWidth))
   const hasFixedWidth = message.attachment !== null && !message.viewOnce
+  const isPicture = hasFixedWidth && message.type !== "voice"
   const maxWidth = hasFixedWidth
     ? mediaWidth + 2 * MEDIA_PADDING
     : MAX_BUBBLE_WIDTH_RATIO * windowWidth
@@ -58,8 +59,8 @@ export function MessageBubble({ isGroupStart, ref, ...props }: MessageBubbleProp
       onLongPress={onLongPress}
       style={[
         styles.bubble,
-        tailStyles[message.direction],
-        !isGroupStart && continuationStyles[message.direction],
+        !isPicture && tailStyles[message.direction],
+        !isPicture && !isGroupStart && continuationStyles[message.direction],
         { maxWidth, backgroundColor },
       ]}
     >
@@ -84,7 +85,14 @@ function TextBody({ message, onLongPress, accessibility }: BubbleContentProps): 
 
 function AttachmentBody({ width, ...props }: BubbleContentProps & { width: number }): ReactElement {
   const { message, onLongPress, accessibility } = props
-  const content = <AttachmentContent message={message} width={width} onLongPress={onLongPress} />
+  const content = (
+    <AttachmentContent
+      message={message}
+      width={width}
+      delayLongPress={LONG_PRESS_MS}
+      onLongPress={onLongPress}
+    />
+  )
 
   if (message.viewOnce) {
     return (
@@ -138,7 +146,7 @@ const styles = StyleSheet.create({
   },
   trailingStatus: { flexGrow: 1, justifyContent: "flex-end" },
   media: { padding: MEDIA_PADDING },
-  overlaidStatus: { position: "absolute", right: 12, bottom: 9, pointerEvents: "none" },
+  overlaidStatus: { position: "absolute", right: 12, bottom: 9 },
   viewOnce: { flexDirection: "row", alignItems: "flex-end" },
   viewOnceStatus: { paddingRight: 12, paddingBottom: 9 },
 })

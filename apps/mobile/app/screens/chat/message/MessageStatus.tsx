@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check"
 import CheckCheck from "lucide-react-native/icons/check-check"
-import CircleAlert from "lucide-react-native/icons/circle-alert"
 import Clock from "lucide-react-native/icons/clock-3"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View, type ViewProps } from "react-native"
@@ -14,7 +14,7 @@ import { fixedColors } from "@/theme/palette"
 
 import { chatColors } from "../palette"
 
-const TICK_ICONS = { queued: Clock, sent: Check, delivered: CheckCheck, failed: CircleAlert }
+const TICK_ICONS = { queued: Clock, sent: Check, delivered: CheckCheck, failed: TriangleAlert }
 
 interface MessageStatusProps extends ViewProps {
   message: Message
