@@ -101,7 +101,7 @@ describe("a peer with a modified app", () => {
     ["an overlong text", { ...TEXT, body: "a".repeat(MAX_TEXT_LENGTH + 1) }],
     ["a path as an id", { ...TEXT, id: "../vault.db" }],
     ["a system message", { ...TEXT, attachment: { ...PHOTO, type: "system" } }],
-    ["a non-media type", { ...TEXT, attachment: { ...PHOTO, mime: "text/html" } }],
+    ["a playlist", { ...TEXT, attachment: { ...PHOTO, mime: "audio/x-mpegurl" } }],
     ["a short file key", { ...TEXT, attachment: { ...PHOTO, fileKey: "AAAA" } }],
     [
       "an oversized file",

@@ -11,12 +11,14 @@ export const MAX_RECEIPT_IDS = 200
 const MAX_DIMENSION_PIXELS = 100_000
 const MAX_DURATION_SEC = 1_000_000
 const MAX_EMOJI_LENGTH = 32
+/** The type selects a decoder, and a playlist or SVG could make that fetch a peer's address. */
+const MIME_TYPES = ["image/jpeg", "image/gif", "video/mp4", "audio/mp4"]
 
 export const attachmentSchema = z.object({
   type: z.enum(ATTACHMENT_TYPES),
   viewOnce: z.boolean(),
   fileKey: keySchema,
-  mime: z.string().regex(/^(image|video|audio)\/[\w.+;= -]{1,80}$/),
+  mime: z.string().refine((mime) => MIME_TYPES.includes(mime)),
   sizeBytes: z.int().min(0).max(MAX_MEDIA_PLAINTEXT_BYTES),
   width: z.number().min(1).max(MAX_DIMENSION_PIXELS).nullable(),
   height: z.number().min(1).max(MAX_DIMENSION_PIXELS).nullable(),
