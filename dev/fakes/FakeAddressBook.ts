@@ -31,7 +31,7 @@ export class FakeAddressBook implements AddressBook {
   areWritesIgnored = false
   /** Contacts that the picker offers but iOS's limited access does not let the app read. */
   readonly inaccessibleIds = new Set<string>()
-  private readonly index: PersistedValue<z.output<typeof indexSchema>>
+  readonly index: PersistedValue<z.output<typeof indexSchema>>
 
   constructor(private readonly system: FakeSystem) {
     this.index = new PersistedValue(system.params.systemStorage, "addressBook", indexSchema)

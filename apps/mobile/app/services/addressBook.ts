@@ -66,6 +66,8 @@ export interface ContactFields extends Record<TextFieldName, string> {
   messengers: LabeledValue<OnlineAccount>[]
 }
 
+export type ContactEntry = LabeledValue<string | PostalAddress | ContactDate | OnlineAccount>
+
 export interface SystemContact {
   /** Valid on this phone only: Android numbers its contacts from 1. */
   id: string

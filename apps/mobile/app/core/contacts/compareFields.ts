@@ -7,6 +7,7 @@ import {
   LIST_FIELDS,
   type ListFieldName,
   TEXT_FIELDS,
+  type TextFieldName,
 } from "@/services/addressBook"
 
 import { getDisplayName, joinNonEmpty } from "./contactFields"

@@ -1,5 +1,8 @@
 import type { ContactFields } from "@/services/addressBook"
 
+/** Substitutes for a missing year, so that 29 February is a valid date. */
+export const LEAP_YEAR = 2000
+
 export const EMPTY_FIELDS: ContactFields = {
   prefix: "",
   givenName: "",

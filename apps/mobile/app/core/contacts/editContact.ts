@@ -13,15 +13,13 @@ import {
 } from "@/services/addressBook"
 
 import { updateContact } from "./contactCommands"
-import { getDisplayName } from "./contactFields"
+import { getDisplayName, LEAP_YEAR } from "./contactFields"
 import { buildFieldColumns } from "./contactIndex"
 import { getContact } from "./contactQueries"
 import { normalizePhoneNumber } from "./phoneNumber"
 import { hiddenContacts } from "./tables"
 import type { VaultContext } from "../session/context"
 
-/** Lets 29 February stand without a year. */
-const LEAP_YEAR = 2000
 /** Android stores four-digit years only. */
 const MIN_YEAR = 1000
 

@@ -6,14 +6,15 @@ const OPTIONAL_TRUNK_PREFIX = /(\+\d{1,3})\s*\(0\)/
 
 /** Removes formatting. Pauses, service codes and the letters of `1-800-FLOWERS` remain. */
 export function normalizePhoneNumber(phoneNumber: string): string {
-  return Array.from(phoneNumber, convertToAsciiDigit)
-    .join("")
+  return convertToAsciiDigits(phoneNumber)
     .replace(OPTIONAL_TRUNK_PREFIX, "$1")
     .replace(EXTENSION, "$1,$2")
     .replace(/[^\da-z+*#,;]/gi, "")
 }
 
-function convertToAsciiDigit(character: string): string {
-  const offsets = ZERO_CODE_POINTS.map((zero) => character.charCodeAt(0) - zero)
-  return String(offsets.find((offset) => offset >= 0 && offset <= 9) ?? character)
+export function convertToAsciiDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    const offsets = ZERO_CODE_POINTS.map((zero) => digit.charCodeAt(0) - zero)
+    return String(offsets.find((offset) => offset >= 0 && offset <= 9) ?? digit)
+  })
 }

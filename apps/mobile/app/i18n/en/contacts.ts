@@ -1,6 +1,6 @@
 export const contacts = {
   title: "Contacts",
-  hiddenCount: "{{count}} hidden",
+  hiddenCount: "{{count, number}} hidden",
   noneHidden: "None yet",
   unnamed: "No name",
   add: "Add a contact",
@@ -30,13 +30,14 @@ export const contacts = {
       title: "Still in your phone’s contacts",
       message: "Anyone who opens your contacts app can see this person.",
     },
-    review: "Delete from phone",
-    title: "Delete {{name}} from your phone’s contacts?",
+    review: "Finish hiding",
+    confirm: "Delete from phone",
+    title: "Delete {{name}} from your phone?",
     message:
-      "A copy is safe in your vault. This also deletes the contact from accounts that sync with this phone, such as Google or iCloud, and from their other devices.",
+      "A copy is in your vault. Deleting also reaches synced accounts, such as Google or iCloud, and their other devices.",
     neverCopied: "Groups, ringtones and custom fields can’t be copied and will be lost.",
-    noteUnreadable:
-      "This phone doesn’t let Alcove read a contact’s notes. If there is one, copy it over first.",
+    noteNeverCopied:
+      "Notes, groups and ringtones can’t be copied on this phone and will be lost. If the contact has a note, paste it in here first.",
     differences: "These differ from your vault’s copy and will be lost: {{fields}}.",
     keep: "Keep on phone",
     deleted: "Deleted from your phone’s contacts",
@@ -45,11 +46,11 @@ export const contacts = {
     rejected: "Your phone didn’t delete this contact. Delete it in your contacts app.",
   },
   channels: { call: "Call", message: "Message", email: "Email" },
+  copyValue: "Copy {{value}}",
   noApp: "No app on this phone can do that.",
   traceNote:
     "Calls, texts and emails go through your phone’s own apps and show up in their history.",
   addNote: "Add a note",
-  editNote: "Edit note",
   draft: {
     title: "You have unsaved changes",
     message: "Alcove locked while you were editing this contact.",
@@ -84,7 +85,8 @@ export const contacts = {
   },
   edit: {
     title: "Edit contact",
-    moreFields: "More name and work fields",
+    noteTitle: "Edit note",
+    moreFields: "More fields",
     chooseLabel: "Label",
     customLabel: "Custom label",
     labelButton: "{{label}}, label of {{entry}}",
@@ -97,6 +99,7 @@ export const contacts = {
       dates: "Add date",
       urls: "Add website",
     },
+    hasErrors: "Not saved yet. Check the marked fields.",
     nameMissing: "Enter a name, a company or a number.",
     invalid: {
       phones: "A phone number needs at least one digit.",
@@ -145,7 +148,6 @@ export const contacts = {
     country: "Country",
     service: "Service",
     username: "Username",
-    url: "Link",
     day: "Day",
     month: "Month",
     year: "Year",

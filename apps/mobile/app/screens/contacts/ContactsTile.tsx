@@ -6,11 +6,13 @@ import { ShortcutTile } from "@/components/ShortcutTile"
 import { useStackNavigation } from "@/navigators/stack"
 
 import { useContactCount } from "./queries"
+import { useDeferredPick } from "./useAddContact"
 
 export function ContactsTile(): ReactElement {
   const { t } = useTranslation()
   const navigation = useStackNavigation()
   const { data: count } = useContactCount()
+  useDeferredPick()
 
   function getSummary(): string {
     if (count === undefined) return t("common.loading")

@@ -1,1 +1,5 @@
-export const exportRoutes = <></>
+import { Stack } from "@/navigators/stack"
+
+import { ExportScreen } from "./ExportScreen"
+
+export const exportRoutes = <Stack.Screen name="Export" component={ExportScreen} />
