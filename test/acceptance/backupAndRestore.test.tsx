@@ -8,6 +8,7 @@ import {
   unlockDriveArchive,
 } from "@test/support/backup/backupScreens"
 import { createChatPair, exchangeTexts } from "@test/support/chat/createChatPair"
+import { addHiddenContact } from "@test/support/contacts/contactFixtures"
 import { pressButton, pressControl } from "@test/support/interactions"
 import { launchApp } from "@test/support/renderApp"
 import { createVaultFixture, type TestDevice } from "@test/support/TestDevice"
@@ -42,6 +43,16 @@ describe("Backup and restore", () => {
     await moveToFreshInstall(fixture.device)
 
     expect(await screen.findByRole("button", { name: "Trip, 3 items" })).toBeOnTheScreen()
+  })
+
+  it("returns contacts on a fresh install", async () => {
+    const fixture = await createVaultFixture()
+    await addHiddenContact(fixture)
+
+    await moveToFreshInstall(fixture.device)
+    await pressButton("Contacts, 1 hidden")
+
+    expect(await screen.findByRole("button", { name: /^Nora Lind/ })).toBeOnTheScreen()
   })
 
   it("returns chats on a fresh install", async () => {

@@ -1,6 +1,7 @@
 import { getBackupState } from "@/core/backup/backupState"
 import { generateRecoveryKey } from "@/core/backup/recoveryKey"
 import { proposeRecoveryKey } from "@/core/backup/recoveryKeySettings"
+import { WRONG_PIN } from "@dev/testPins"
 import {
   createBackedUpFixture,
   createConnectedFixture,
@@ -11,9 +12,8 @@ import {
   restoreBackup,
   uploadBackup,
 } from "@test/support/backup/backupFixtures"
-import { WRONG_PIN } from "@dev/testPins"
-import { listVaultIds } from "@test/support/unlock/unlockFixtures"
 import type { TestDevice } from "@test/support/TestDevice"
+import { listVaultIds } from "@test/support/unlock/unlockFixtures"
 
 async function enterWrongPins(device: TestDevice, count: number): Promise<void> {
   for (let index = 0; index < count; index++) await findArchives(device, { pin: WRONG_PIN })

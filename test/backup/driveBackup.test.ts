@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto"
 import fs from "node:fs"
 
 import { isAbortError } from "@/core/async/abort"
+import { waitForDelay } from "@/core/async/delay"
 import { getBackupState, hasBackup, recordPinChange } from "@/core/backup/backupState"
 import { connectDrive, disconnectDrive, resumeDriveSignIn } from "@/core/backup/driveAccount"
 import { backUpToDrive, deleteDriveBackup, findMissingArchiveId } from "@/core/backup/driveBackup"
@@ -19,10 +20,10 @@ import {
   uploadBackup,
 } from "@test/support/backup/backupFixtures"
 import { inspectArchive } from "@test/support/backup/editArchive"
+import type { TestServices } from "@test/support/createTestServices"
 import { FAKE_REFRESH_TOKEN } from "@test/support/FakeBackupProvider"
 import { createVaultFixture } from "@test/support/TestDevice"
 import { listEncryptedFiles, listTemporaryFiles } from "@test/support/vault/mediaFixtures"
-import type { TestServices } from "@test/support/createTestServices"
 
 /** Runs `operation` once the snapshot exists, before any file has been read. */
 function runBeforeUpload({ backupProvider }: TestServices, operation: () => unknown): void {
@@ -124,6 +125,19 @@ describe("backUpToDrive", () => {
     expect(await backup.catch(isAbortError)).toBe(true)
     expect([...archives.keys()]).toEqual([archiveId])
     expect(listTemporaryFiles(services)).toEqual([])
+  })
+
+  it("succeeds when it is cancelled while deleting the previous archive", async () => {
+    const { vault, services } = await createBackedUpFixture()
+    const controller = new AbortController()
+    services.backupProvider.deleteArchive = (_id, signal) => {
+      controller.abort()
+      return waitForDelay(services.clock, MINUTE_MS, signal)
+    }
+
+    const result = await backUpToDrive(vault, REAL_PIN, { signal: controller.signal })
+
+    expect(result).toEqual({ status: "uploaded", isPreviousDeleted: false })
   })
 
   it("deletes, at the next backup, a previous archive that it could not delete", async () => {

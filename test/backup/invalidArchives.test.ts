@@ -7,9 +7,9 @@ import {
   restoreBackup,
   saveBackupFile,
 } from "@test/support/backup/backupFixtures"
-import { listVaultIds } from "@test/support/unlock/unlockFixtures"
 import { editArchive, flipBit } from "@test/support/backup/editArchive"
 import { createTestDevice } from "@test/support/TestDevice"
+import { listVaultIds } from "@test/support/unlock/unlockFixtures"
 
 type AlterArchive = (bytes: Uint8Array) => Uint8Array | Promise<Uint8Array>
 

@@ -19,10 +19,10 @@ import {
   saveBackupFile,
   uploadBackup,
 } from "@test/support/backup/backupFixtures"
-import { listVaultIds } from "@test/support/unlock/unlockFixtures"
 import { createDriveFixture } from "@test/support/backup/createDriveFixture"
 import { corruptFile } from "@test/support/storedContent"
 import { createTestDevice } from "@test/support/TestDevice"
+import { listVaultIds } from "@test/support/unlock/unlockFixtures"
 import {
   addAlbumWithItems,
   listEncryptedFiles,

@@ -9,9 +9,9 @@ import {
   restoreBackup,
   uploadBackup,
 } from "@test/support/backup/backupFixtures"
-import { listVaultIds } from "@test/support/unlock/unlockFixtures"
 import { FAULT_KINDS, forEachFault } from "@test/support/forEachFault"
 import { createTestDevice, createVaultFixture } from "@test/support/TestDevice"
+import { listVaultIds } from "@test/support/unlock/unlockFixtures"
 import { addAlbumWithItems, listTemporaryFiles } from "@test/support/vault/mediaFixtures"
 
 async function readArchiveContent(file: Uint8Array) {

@@ -28,6 +28,20 @@ async function createBackedUpVault(device: BrowserDevice): Promise<void> {
   await createFirstBackup(device)
 }
 
+function stallUploadMidway(device: BrowserDevice): Promise<void> {
+  return device.runOnDevice(({ services: { backupProvider } }) => {
+    const uploadArchive = backupProvider.uploadArchive.bind(backupProvider)
+    backupProvider.requestDelayMs = 1200
+    backupProvider.uploadArchive = (upload, signal) => {
+      function onProgress(storedBytes: number): void {
+        upload.onProgress?.(storedBytes)
+        if (storedBytes > upload.sizeBytes / 3) backupProvider.requestDelayMs = 600_000
+      }
+      return uploadArchive({ ...upload, onProgress }, signal)
+    }
+  })
+}
+
 test("first backup", async ({ device }) => {
   await device.completeOnboarding()
   await openBackupScreen(device)
@@ -44,14 +58,10 @@ test("first backup", async ({ device }) => {
 
 test("backup in progress and failing", async ({ device }) => {
   await createBackedUpVault(device)
-  await device.runOnDevice(({ services }) => void (services.backupProvider.requestDelayMs = 1500))
+  await stallUploadMidway(device)
   await device.pressButton("Back up now")
   await device.enterPin(REAL_PIN)
-  await device.getText(/KB of .* left$/).waitFor()
-  await device.runOnDevice(
-    ({ services }) => void (services.backupProvider.requestDelayMs = 600_000),
-  )
-  await captureText(device, "running", "Backing up…")
+  await captureText(device, "running", /KB of .* left$/)
   await device.pressButton("Back")
   await captureText(device, "stop", "Stop and leave?")
   await device.pressButton("Keep going")

@@ -1,3 +1,4 @@
+import { decodeEntries } from "@/core/backup/archive/entries"
 import {
   type ArchiveHeader,
   decodeHeader,
@@ -10,7 +11,6 @@ import {
   encryptManifest,
   getBodySecret,
 } from "@/core/backup/archive/manifest"
-import { decodeEntries } from "@/core/backup/archive/entries"
 import { collectBytes, createByteSource } from "@/core/crypto/byteStream"
 import { decryptStream, encryptStream } from "@/core/crypto/encryptedStream"
 import { writeFileChunks } from "@/core/storage/fileChunks"

@@ -3,7 +3,7 @@ import type { BackupStore, StoredArchive } from "@/services/backupProvider"
 import { type ArchiveStream, streamArchive } from "./archive/streamArchive"
 import { type BackupState, getBackupState, updateBackupState } from "./backupState"
 import { runWithDriveStore } from "./driveAccount"
-import { BackupError, type BackupFailure, catchBackupFailure } from "./failures"
+import { BackupError, type BackupFailure } from "./failures"
 import type { JobOptions } from "../async/job"
 import { generateId } from "../crypto/primitives"
 import type { VaultContext } from "../session/context"
@@ -34,8 +34,9 @@ export function backUpToDrive(
       driveBackup: { ...archive, recoveryKey, needsEarlierPin: false },
     })
 
-    const failure = await catchBackupFailure(() => deleteArchives(vault, store, previousArchives))
-    return { status: "uploaded", isPreviousDeleted: failure === undefined }
+    // The backup has succeeded, so neither a failure nor a cancel from here on may deny that.
+    const [deletion] = await Promise.allSettled([deleteArchives(store, previousArchives, signal)])
+    return { status: "uploaded", isPreviousDeleted: deletion.status === "fulfilled" }
   })
 }
 
@@ -47,7 +48,7 @@ export function deleteDriveBackup(
     const archives = await listOwnArchives(store, await getBackupState(vault), vault.signal)
     // The backup may be in another Google account, so it must not be reported as deleted.
     if (archives.length === 0) return { status: "archiveMissing" }
-    await deleteArchives(vault, store, archives)
+    await deleteArchives(store, archives, vault.signal)
     await updateBackupState(vault, { driveBackup: null })
     return { status: "deleted" }
   })
@@ -91,9 +92,9 @@ async function listOwnArchives(
 }
 
 async function deleteArchives(
-  { signal }: VaultContext,
   store: BackupStore,
   archives: StoredArchive[],
+  signal: AbortSignal | undefined,
 ): Promise<void> {
   for (const { id } of archives) await store.deleteArchive(id, signal)
 }

@@ -36,12 +36,13 @@ export const backup = {
     savingFile: "Making your file…",
     restoring: "Restoring…",
     preparing: "Getting ready",
+    finishing: "Finishing up",
     progress: "{{completed}} of {{total}}",
     progressWithEstimate: "{{completed}} of {{total}} · {{remaining}} left",
     keepOpen: "Keep Alcove open until this finishes.",
     stop: {
       title: "Stop and leave?",
-      message: "Your vault and your last backup stay as they are.",
+      message: "Nothing in your vault or your backups is changed.",
       confirm: "Stop",
       cancel: "Keep going",
     },
@@ -83,9 +84,9 @@ export const backup = {
     pinReason: "To see or change your recovery key.",
     offer: {
       title: "Add a recovery key?",
-      message:
-        "Anyone who gets hold of your backup could try every PIN. A recovery key puts a stop to that.",
-      warning: "You’ll need both to restore. If you lose the key, no one can open the backup.",
+      message: "Anyone who gets your backup could try every PIN. A recovery key stops that.",
+      warning:
+        "Restoring takes your PIN and the key. If you lose the key, no one can open the backup.",
       create: "Create recovery key",
       decline: "Use my PIN only",
     },
@@ -127,12 +128,12 @@ export const backup = {
     },
     pin: {
       title: "Enter the backup’s PIN",
-      message: "It’s the PIN you had when you backed up.",
+      message: "The one you had when you made it.",
     },
     noMatch: {
       title: "Cannot decrypt backup",
       drive:
-        "Nothing in this Google account opens with that PIN alone. If you made a recovery key, enter it next.",
+        "Nothing in this Google account opens with that PIN alone. Check the PIN, or add your recovery key if you made one.",
       file: "This file needs the PIN and the recovery key that you had when you made it.",
       retry: "Try another PIN",
       enterKey: "Enter recovery key",
@@ -147,8 +148,8 @@ export const backup = {
       currentPin: { title: "Your PIN stays", description: "Keep using the one you have now." },
       chats: { title: "Chats move here", description: "Any other phone stops getting them." },
       settings: {
-        title: "Two things start off",
-        description: "Turn on notifications and fingerprint or face unlock in Settings.",
+        title: "Two settings to turn on",
+        description: "Notifications and fingerprint or face unlock are off after a restore.",
       },
     },
     replace: {

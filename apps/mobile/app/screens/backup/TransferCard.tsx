@@ -38,6 +38,7 @@ export function TransferCard({ icon, title, job }: TransferCardProps): ReactElem
 function describeProgress(progress: EstimatedProgress | null): string {
   if (!progress) return i18n.t("backup.transfer.preparing")
   const { completedBytes, totalBytes, remainingMs } = progress
+  if (completedBytes >= totalBytes) return i18n.t("backup.transfer.finishing")
   const sizes = { completed: formatBytes(completedBytes), total: formatBytes(totalBytes) }
   if (remainingMs === null) return i18n.t("backup.transfer.progress", sizes)
   const remaining = formatDistance(0, remainingMs)

@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
 import type { JobOptions } from "@/core/async/job"
 import { createTimeEstimator, type EstimatedProgress } from "@/core/backup/timeEstimator"
-import { useDialogs } from "@/hooks/useDialogs"
 import { type Job, useJob } from "@/hooks/useJob"
+import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation"
 import { useServices } from "@/hooks/useSession"
 import { waitForPaint } from "@/hooks/waitForPaint"
 
@@ -16,20 +15,13 @@ export interface TransferJob extends Omit<Job<EstimatedProgress>, "runJob"> {
 export function useTransferJob(): TransferJob {
   const { t } = useTranslation()
   const { clock } = useServices()
-  const { confirmAction } = useDialogs()
-  const navigation = useNavigation()
   const { runJob, ...job } = useJob<EstimatedProgress>()
 
-  usePreventRemove(job.isRunning, ({ data }) => {
-    void confirmAction({
-      title: t("backup.transfer.stop.title"),
-      message: t("backup.transfer.stop.message"),
-      confirmLabel: t("backup.transfer.stop.confirm"),
-      cancelLabel: t("backup.transfer.stop.cancel"),
-      isDestructive: true,
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action)
-    })
+  useLeaveConfirmation(job.isRunning, {
+    title: t("backup.transfer.stop.title"),
+    message: t("backup.transfer.stop.message"),
+    confirmLabel: t("backup.transfer.stop.confirm"),
+    cancelLabel: t("backup.transfer.stop.cancel"),
   })
 
   const runTransfer: TransferJob["runTransfer"] = (operation) =>

@@ -3,7 +3,11 @@ import type { Services } from "@/services/services"
 import type { UnlockedArchive } from "./unlockArchives"
 import { iterateInTimeSlices, type JobOptions } from "../../async/job"
 import { type ByteSource, createByteSource } from "../../crypto/byteStream"
-import { CorruptStreamError, decryptStream } from "../../crypto/encryptedStream"
+import {
+  computeEncryptedBytes,
+  CorruptStreamError,
+  decryptStream,
+} from "../../crypto/encryptedStream"
 import { loadVaultSettings } from "../../settings/vaultSettings"
 import { writeFileChunks } from "../../storage/fileChunks"
 import { NewerSchemaError } from "../../storage/migrateDatabase"
@@ -55,9 +59,10 @@ async function* decryptBody(
   { archive, signal, onProgress }: Extraction,
 ): AsyncGenerator<Uint8Array> {
   const chunks = decryptStream(sodium, reader, getBodySecret(archive.key))
-  let completedBytes = 0
+  let plaintextBytes = 0
   for await (const chunk of iterateInTimeSlices(chunks, signal)) {
-    completedBytes += chunk.length
+    plaintextBytes += chunk.length
+    const completedBytes = HEADER_BYTES + computeEncryptedBytes(plaintextBytes)
     onProgress?.({ completedBytes, totalBytes: archive.manifest.sizeBytes })
     yield chunk
   }
