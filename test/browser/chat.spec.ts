@@ -9,6 +9,8 @@ import {
   sendText,
 } from "./support/chatFlows"
 
+/** More than one screen of history. */
+const SCROLLING_CHAT_LENGTH = 25
 /** More than one page of history. */
 const LONG_CHAT_LENGTH = 60
 
@@ -74,7 +76,7 @@ test("Jump to latest skips a backlog of unread messages", async ({ openDevice })
 
 test("a new message leaves a reader of older ones in position", async ({ openDevice }) => {
   const { mira, jonas } = await openChatPair(openDevice)
-  await sendNumberedTexts(mira, 25)
+  await sendNumberedTexts(mira, SCROLLING_CHAT_LENGTH)
   await scrollUpTo(jonas, getMessage(jonas, "Note 1,"))
 
   await sendText(mira, "Still there?")
@@ -83,16 +85,18 @@ test("a new message leaves a reader of older ones in position", async ({ openDev
   await expect(getMessage(jonas, "Note 1,")).toBeInViewport()
 })
 
-test("a quote leads to a message that is not loaded", async ({ openDevice }) => {
-  const { mira } = await openChatPair(openDevice)
-  await sendNumberedTexts(mira, LONG_CHAT_LENGTH)
-  await scrollUpTo(mira, getMessage(mira, "You: Note 1,"))
-  await chooseMessageAction(mira, "You: Note 1,", "Reply")
-  await sendText(mira, "As I said")
-  await mira.pressButton("Back")
-  await mira.pressButton(/^Jonas, /)
+for (const messageCount of [SCROLLING_CHAT_LENGTH, LONG_CHAT_LENGTH]) {
+  test(`a quote leads back over ${messageCount} messages`, async ({ openDevice }) => {
+    const { mira } = await openChatPair(openDevice)
+    await sendNumberedTexts(mira, messageCount)
+    await scrollUpTo(mira, getMessage(mira, "You: Note 1,"))
+    await chooseMessageAction(mira, "You: Note 1,", "Reply")
+    await sendText(mira, "As I said")
+    await mira.pressButton("Back")
+    await mira.pressButton(/^Jonas, /)
 
-  await getMessage(mira, "You: As I said").getByRole("button").click()
+    await getMessage(mira, "You: As I said").getByRole("button").click()
 
-  await expect(getMessage(mira, "You: Note 1,")).toBeInViewport()
-})
+    await expect(getMessage(mira, "You: Note 1,")).toBeInViewport()
+  })
+}

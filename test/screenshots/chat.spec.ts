@@ -83,7 +83,9 @@ test("unread and unsent messages", async ({ openDevice }) => {
 
   await setOnline(mira, false)
   await sendText(mira, "No signal up here")
+  await mira.pressButton("Back")
   await shiftClock(mira, 8 * DAY_MS)
+  await mira.pressButton(/^Jonas, /)
   await sendText(mira, "Still no signal")
   await expect(mira.getButton("Not sent. Retry")).toBeVisible()
   await captureState(mira, "chat/conversation-states")

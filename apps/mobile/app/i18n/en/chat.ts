@@ -103,7 +103,7 @@ export const chat = {
     connect: "Connect",
     errors: {
       malformed: "A code has 10 letters and digits, like 7KQ4M-X9T2D.",
-      invalid: "Code not recognized. Check it for typos, or ask for a new one.",
+      invalid: "Code not recognized. Check it, or ask for a new one.",
       expired: "Code expired. Codes last 24 hours, so ask for a new one.",
       used: "Code already used. Each code works once, so ask for a new one.",
       ownCode: "That’s your own code. Give it to the person you want to chat with.",

@@ -1,5 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 
+import { removeContact } from "@/core/chat/contacts/contactCommands"
+import { sendRemovals } from "@/core/chat/contacts/sendRemovals"
 import { MAX_TEXT_LENGTH } from "@/core/chat/limits"
 import { MINUTE_MS } from "@/core/units"
 import {
@@ -62,6 +64,17 @@ describe("the composer", () => {
     await typeText("Message", "H")
 
     await waitUntil(() => expect(bob.vault.chat.typingStore.getState()[relayUserId]).toBe(true))
+  })
+
+  it("is replaced by a notice once the peer has removed the user", async () => {
+    const { alice, bob } = await renderComposer()
+    await removeContact(bob.vault, bob.contactId)
+    await sendRemovals(bob.vault)
+
+    await alice.sendText("Hello?")
+
+    expect(await screen.findByText("This chat has ended")).toBeOnTheScreen()
+    expect(screen.queryByLabelText("Message")).toBeNull()
   })
 
   it("quotes a message in the next reply only", async () => {

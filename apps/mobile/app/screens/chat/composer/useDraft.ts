@@ -13,7 +13,7 @@ export interface ComposerInput {
   submitText: () => void
 }
 
-/** The next message's text. Every change is stored at once, because a lock gives no time to. */
+/** The next message's text. Every change is stored at once, because locking is synchronous. */
 export function useDraft(
   contact: ChatContact,
   replyToId: string | null,

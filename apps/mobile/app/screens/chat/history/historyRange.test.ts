@@ -9,6 +9,7 @@ import {
   MAX_LOADED_COUNT,
   PAGE_SIZE,
   type PagingDirection,
+  shouldExtendRange,
 } from "./historyRange"
 
 const MESSAGE_COUNT = MAX_LOADED_COUNT + 2 * PAGE_SIZE
@@ -25,7 +26,7 @@ async function pageThroughChat({ vault, contactId }: ChatDevice, direction: Pagi
   const anchor = direction === "older" ? await getLatestAnchor(vault, contactId) : 0
   let loaded = await loadRange(vault, contactId, createRange(anchor))
   const ranges = [loaded.messages]
-  while (direction === "older" ? loaded.hasOlder : loaded.hasNewer) {
+  while (shouldExtendRange(loaded, direction)) {
     loaded = await loadRange(vault, contactId, extendRange(loaded, direction))
     ranges.push(loaded.messages)
   }

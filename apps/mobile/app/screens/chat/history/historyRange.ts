@@ -10,7 +10,7 @@ export const MAX_LOADED_COUNT = 4 * PAGE_SIZE
  * Up to `olderCount` messages below the sequence `anchor`, and `newerCount` from it on. The anchor
  * is fixed, so a new message is appended and moves no row that is on screen.
  */
-export interface HistoryRange {
+interface HistoryRange {
   anchor: number
   olderCount: number
   newerCount: number

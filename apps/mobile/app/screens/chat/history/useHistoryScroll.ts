@@ -39,13 +39,14 @@ export function useHistoryScroll({
   const vault = useVault()
   const [isAtEnd, setIsAtEnd] = useState(true)
   const [highlightedSequence, setHighlightedSequence] = useState<number | null>(null)
-  const hasNewer = history.loaded?.hasNewer
+  const { hasNewer, jumpCount } = history.loaded ?? {}
   const isAtLatest = isAtEnd && hasNewer === false
 
+  // `jumpCount` restarts the timeout once the highlighted message has loaded.
   useEffect(() => {
     if (highlightedSequence === null) return undefined
     return vault.services.clock.scheduleTimeout(() => setHighlightedSequence(null), HIGHLIGHT_MS)
-  }, [highlightedSequence, vault])
+  }, [highlightedSequence, jumpCount, vault])
 
   const { run: scrollToLatest } = useAction(async () => {
     // At the end, the list follows new messages by itself.
@@ -59,9 +60,11 @@ export function useHistoryScroll({
 
   function scrollToMessage(sequence: number): void {
     const index = items.findIndex((item) => item.type === "message" && item.sequence === sequence)
+    const visible = listRef.current?.computeVisibleIndices()
+    const isFullyVisible = visible && index > visible.startIndex && index < visible.endIndex
     setHighlightedSequence(sequence)
-    if (index < 0) history.jumpToAnchor(sequence)
-    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true })
+    // From the end of the list, FlashList's own scroll to the bottom would undo `scrollToIndex`.
+    if (!isFullyVisible) history.jumpToAnchor(sequence)
   }
 
   return { isAtLatest, highlightedSequence, setIsAtEnd, scrollToLatest, scrollToMessage }

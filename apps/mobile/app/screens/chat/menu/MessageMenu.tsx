@@ -84,5 +84,5 @@ function MenuContent({
 
 const styles = StyleSheet.create({
   // A bubble that is too tall is cut off, so that the actions stay on screen.
-  bubble: { flexShrink: 1, overflow: "hidden", pointerEvents: "none" },
+  bubble: { flexShrink: 1, borderRadius: 6, overflow: "hidden", pointerEvents: "none" },
 })
