@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test"
+
 import { DECOY_PIN, REAL_PIN, WRONG_PIN } from "@dev/testPins"
 
 import { captureState } from "./captureState"
@@ -59,6 +61,9 @@ test("settings", async ({ device }) => {
   await captureWithText(device, "5 minutes", "settings/auto-lock")
   await device.getText("5 minutes").click()
   await device.getButton("Emergency clear").evaluate((row) => row.scrollIntoView())
+  const row = await device.getButton("Emergency clear").boundingBox()
+  const tab = await device.page.getByRole("tab", { name: "Settings" }).boundingBox()
+  expect(row!.y + row!.height).toBeLessThan(tab!.y)
   await captureState(device, "settings/bottom")
   await device.pressButton(/^Appearance/)
   await captureWithText(device, "Dark", "settings/appearance")

@@ -1,7 +1,7 @@
 import { chatContacts } from "../chat/tables"
-import { hiddenContacts } from "../contacts/tables"
+import { countContacts } from "../contacts/contactQueries"
 import type { VaultContext } from "../session/context"
-import { items } from "../vault/tables"
+import { getMediaTotals } from "../vault/albumQueries"
 
 export interface ContentSummary {
   /** Includes the trash. */
@@ -11,11 +11,11 @@ export interface ContentSummary {
 }
 
 /** Counts what erasing or replacing the vault would lose. */
-export async function getContentSummary({ database }: VaultContext): Promise<ContentSummary> {
-  const { queries } = database
+export async function getContentSummary(vault: VaultContext): Promise<ContentSummary> {
+  const { itemCount, trashedCount } = await getMediaTotals(vault)
   return {
-    itemCount: await queries.$count(items),
-    contactCount: await queries.$count(hiddenContacts),
-    chatCount: await queries.$count(chatContacts),
+    itemCount: itemCount + trashedCount,
+    contactCount: await countContacts(vault),
+    chatCount: await vault.database.queries.$count(chatContacts),
   }
 }

@@ -7,6 +7,18 @@ import { useStyles } from "@/theme/context"
 import { type Colors, darkColors, lightColors } from "@/theme/palette"
 import type { Theme } from "@/theme/theme"
 
+/** The title, the Lock button, four albums, and the tab bar with its highlight. */
+const SHAPES = [
+  { left: 10, top: 18, width: 32, height: 8, rx: 4, color: "primaryText" },
+  { left: 62, top: 17, width: 18, height: 10, rx: 5, color: "accentBorder" },
+  { left: 10, top: 40, width: 32, height: 32, rx: 8, color: "accent" },
+  { left: 48, top: 40, width: 32, height: 32, rx: 8, color: "track" },
+  { left: 10, top: 78, width: 32, height: 32, rx: 8, color: "track" },
+  { left: 48, top: 78, width: 32, height: 32, rx: 8, color: "accentBorder" },
+  { left: 20, top: 132, width: 50, height: 16, rx: 8, color: "track" },
+  { left: 23, top: 135, width: 20, height: 10, rx: 5, color: "action" },
+] as const
+
 interface AppearancePreviewProps extends Pick<DeviceSettings, "appearance"> {
   isSelected: boolean
 }
@@ -42,14 +54,9 @@ function Miniature({ colors }: { colors: Colors }): ReactElement {
   return (
     <>
       <Rect width={90} height={160} fill={colors.background} />
-      <Rect x={10} y={18} width={32} height={8} rx={4} fill={colors.primaryText} />
-      <Rect x={62} y={17} width={18} height={10} rx={5} fill={colors.accentBorder} />
-      <Rect x={10} y={40} width={32} height={32} rx={8} fill={colors.accent} />
-      <Rect x={48} y={40} width={32} height={32} rx={8} fill={colors.track} />
-      <Rect x={10} y={78} width={32} height={32} rx={8} fill={colors.track} />
-      <Rect x={48} y={78} width={32} height={32} rx={8} fill={colors.accentBorder} />
-      <Rect x={20} y={132} width={50} height={16} rx={8} fill={colors.track} />
-      <Rect x={23} y={135} width={20} height={10} rx={5} fill={colors.action} />
+      {SHAPES.map(({ left, top, color, ...size }, index) => (
+        <Rect key={index} transform={`translate(${left} ${top})`} fill={colors[color]} {...size} />
+      ))}
     </>
   )
 }
