@@ -9,6 +9,7 @@ import { PersistedValue } from "@/core/storage/PersistedValue"
 import {
   type Gallery,
   type GalleryAccess,
+  type GalleryAlbum,
   type GalleryAsset,
   MAX_DELETION_COUNT,
   type MediaKind,
@@ -137,9 +138,16 @@ export class FakeGallery implements Gallery {
     )
   }
 
-  async listAssets(offset: number, limit: number): Promise<GalleryAsset[]> {
+  async listAlbums(): Promise<GalleryAlbum[]> {
     this.assertAccess()
-    return this.getAssets().slice(offset, offset + limit)
+    return [...new Set(this.getAssets().map(getAlbumName))].map((name) => ({ id: name, name }))
+  }
+
+  async listAssets(offset: number, limit: number, albumId?: string): Promise<GalleryAsset[]> {
+    this.assertAccess()
+    return this.getAssets()
+      .filter((asset) => albumId === undefined || getAlbumName(asset) === albumId)
+      .slice(offset, offset + limit)
   }
 
   async findAsset(assetId: string): Promise<GalleryAsset | null> {
@@ -198,4 +206,8 @@ export class FakeGallery implements Gallery {
     if (this.system.deniedPermissions.has("gallery"))
       throw new Error("Media library permission is missing")
   }
+}
+
+function getAlbumName({ fileName }: GalleryAsset): string {
+  return fileName.startsWith("IMG_") ? "Camera" : "Download"
 }

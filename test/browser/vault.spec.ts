@@ -3,15 +3,11 @@ import fs from "node:fs"
 import path from "node:path"
 
 import { type BrowserDevice, test } from "./support/BrowserDevice"
-import {
-  dragPointer,
-  getCell,
-  importAssets,
-  openGalleryGrid,
-  pickFiles,
-} from "./support/vaultFlows"
+import { getCell, importAssets, openGalleryGrid, pickFiles } from "./support/vaultFlows"
 
 const CENTER = { x: 195, y: 422 }
+const DRAG_STEP_COUNT = 20
+const DRAG_DURATION_SEC = 0.3
 
 /** Opens the first of two photos, and returns its picture. */
 async function openPhoto(device: BrowserDevice): Promise<Locator> {
@@ -26,15 +22,22 @@ async function getWidth(locator: Locator) {
   return (await locator.boundingBox())?.width
 }
 
-async function spreadFingers({ page }: BrowserDevice) {
+/** Moves each finger by its offset. Explicit timestamps keep the velocity the same under load. */
+async function dragFingers(
+  { page }: BrowserDevice,
+  ...fingers: { x: number; y: number; deltaX?: number; deltaY?: number }[]
+) {
   const devTools = await page.context().newCDPSession(page)
-  for (let distance = 30; distance <= 150; distance += 10) {
+  const startSec = Date.now() / 1000
+  for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
+    const fraction = step / DRAG_STEP_COUNT
     await devTools.send("Input.dispatchTouchEvent", {
-      type: distance === 30 ? "touchStart" : "touchMove",
-      touchPoints: [-distance, distance].map((offset, id) => ({
-        ...CENTER,
-        x: CENTER.x + offset,
+      type: step === 0 ? "touchStart" : "touchMove",
+      timestamp: startSec + fraction * DRAG_DURATION_SEC,
+      touchPoints: fingers.map(({ x, y, deltaX = 0, deltaY = 0 }, id) => ({
         id,
+        x: x + deltaX * fraction ** 2,
+        y: y + deltaY * fraction ** 2,
       })),
     })
   }
@@ -69,19 +72,25 @@ test("a file comes back byte for byte after a relaunch", async ({ device }) => {
 test("a sideways swipe shows the next item", async ({ device }) => {
   await openPhoto(device)
 
-  await dragPointer(device, { ...CENTER, x: 370 }, { ...CENTER, x: 20 })
+  await dragFingers(device, { ...CENTER, x: 370, deltaX: -350 })
 
   await expect(device.getText("2 of 2")).toBeVisible()
 })
 
-test("a swipe down closes the viewer", async ({ device }) => {
-  await openPhoto(device)
+for (const reducedMotion of ["no-preference", "reduce"] as const) {
+  test.describe(`with reducedMotion=${reducedMotion}`, () => {
+    test.use({ contextOptions: { reducedMotion } })
 
-  await dragPointer(device, CENTER, { ...CENTER, y: 720 })
+    test("a swipe down closes the viewer", async ({ device }) => {
+      await openPhoto(device)
 
-  await expect(device.getText("1 of 2")).toBeHidden()
-  await expect(getCell(device, "IMG_2040.jpg")).toBeVisible()
-})
+      await dragFingers(device, { ...CENTER, deltaY: 300 })
+
+      await expect(device.getText("1 of 2")).toBeHidden()
+      await expect(getCell(device, "IMG_2040.jpg")).toBeVisible()
+    })
+  })
+}
 
 test("a double tap zooms in", async ({ device }) => {
   const photo = await openPhoto(device)
@@ -94,7 +103,7 @@ test("a double tap zooms in", async ({ device }) => {
 test("a pinch zooms in", async ({ device }) => {
   const photo = await openPhoto(device)
 
-  await spreadFingers(device)
+  await dragFingers(device, { ...CENTER, x: 165, deltaX: -120 }, { ...CENTER, x: 225, deltaX: 120 })
 
   await expect.poll(() => getWidth(photo)).toBeGreaterThan(600)
 })
@@ -122,9 +131,9 @@ test("the scrubber seeks", async ({ device }) => {
 
 test("a drag across the grid selects a range", async ({ device }) => {
   await openGalleryGrid(device)
-  await device.page.getByRole("checkbox").first().hover()
+  await device.page.getByRole("radio", { name: "Camera" }).hover()
 
-  await dragPointer(device, { x: 60, y: 170 }, { x: 330, y: 230 })
+  await dragFingers(device, { x: 60, y: 250, deltaX: 270, deltaY: 70 })
 
   await expect(device.getButton("Hide 6 items")).toBeVisible()
 })

@@ -2,11 +2,6 @@ import { expect, type Locator } from "@playwright/test"
 
 import type { BrowserDevice } from "./BrowserDevice"
 
-interface Point {
-  x: number
-  y: number
-}
-
 export async function createAlbum(device: BrowserDevice, name: string): Promise<void> {
   await device.pressButton("New album")
   await device.page.getByLabel("Album name").fill(name)
@@ -58,11 +53,4 @@ export async function pickFiles(
 
 export function getCell({ page }: BrowserDevice, fileName: string): Locator {
   return page.getByRole("button", { name: `${fileName},` })
-}
-
-export async function dragPointer({ page }: BrowserDevice, from: Point, to: Point): Promise<void> {
-  await page.mouse.move(from.x, from.y)
-  await page.mouse.down()
-  await page.mouse.move(to.x, to.y, { steps: 12 })
-  await page.mouse.up()
 }

@@ -4,7 +4,7 @@ import { createAlbum } from "@/core/vault/albumCommands"
 import { importMedia, type ImportResult, type SourceResult } from "@/core/vault/import/importMedia"
 import { createAssetSource } from "@/core/vault/import/mediaSource"
 import { findActiveItems, iterateAlbumItems } from "@/core/vault/itemQueries"
-import { forgetOriginals } from "@/core/vault/originals/remainingOriginals"
+import { untrackOriginals } from "@/core/vault/originals/remainingOriginals"
 import type { VaultItem } from "@/core/vault/tables"
 import type { GalleryAsset } from "@/services/gallery"
 import type { AssetOptions } from "@dev/fakes/FakeGallery"
@@ -57,7 +57,7 @@ export async function addAlbumWithItems(fixture: VaultFixture, name: string, lis
   const albumId = await createAlbum(fixture.vault, name)
   const { assets, itemIds } = await importNewAssets(fixture, albumId, list)
   await fixture.services.gallery.removeAssets(assets.map(({ id }) => id))
-  await forgetOriginals(fixture.vault, itemIds)
+  await untrackOriginals(fixture.vault, itemIds)
   return { albumId, itemIds, items: await findActiveItems(fixture.vault, itemIds) }
 }
 

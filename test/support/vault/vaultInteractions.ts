@@ -7,10 +7,10 @@ import { pressButton, pressControl } from "../interactions"
 import { renderSession } from "../renderApp"
 import { createVaultFixture } from "../TestDevice"
 
-/** Renders the app at an empty Vault Home, on a phone whose gallery holds two photos. */
-export async function renderEmptyVault() {
+/** Renders the app at an empty Vault Home, on a phone whose gallery holds photos. */
+export async function renderEmptyVault(assetCount = 2) {
   const fixture = await createVaultFixture()
-  const assets = await addAssets(fixture.services, 2)
+  const assets = await addAssets(fixture.services, assetCount)
   await renderSession(fixture.device)
   return { ...fixture, assets }
 }

@@ -2,6 +2,7 @@ import { File } from "expo-file-system"
 import { type ImagePickerAsset, launchImageLibraryAsync } from "expo-image-picker"
 import {
   addListener,
+  Album,
   Asset,
   AssetField,
   type AssetMetadata,
@@ -18,6 +19,7 @@ import { Platform } from "react-native"
 import type {
   Gallery,
   GalleryAccess,
+  GalleryAlbum,
   GalleryAsset,
   MediaKind,
   PickedMedia,
@@ -62,19 +64,8 @@ export const nativeGallery: Gallery = {
     return assets?.map(convertPickedAsset) ?? []
   },
 
-  async listAssets(offset, limit) {
-    const rows = await new Query()
-      .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO])
-      // Android has no capture date for downloads and received photos, and would list them last.
-      .orderBy({
-        key: IS_IOS ? AssetField.CREATION_TIME : AssetField.MODIFICATION_TIME,
-        ascending: false,
-      })
-      .offset(offset)
-      .limit(limit)
-      .exeForMetadata()
-    return rows.map(convertMetadata)
-  },
+  listAssets,
+  listAlbums: async () => (IS_IOS ? [] : listAndroidAlbums()),
 
   async findAsset(assetId) {
     try {
@@ -106,6 +97,34 @@ export const nativeGallery: Gallery = {
   },
 
   createAsset: async (uri) => (IS_IOS ? (await Asset.create(uri)).id : createAndroidAsset(uri)),
+}
+
+async function listAssets(
+  offset: number,
+  limit: number,
+  galleryAlbumId?: string,
+): Promise<GalleryAsset[]> {
+  // Android has no capture date for downloads and received photos, and would list them last.
+  const key = IS_IOS ? AssetField.CREATION_TIME : AssetField.MODIFICATION_TIME
+  const query = galleryAlbumId ? new Query().album(new Album(galleryAlbumId)) : new Query()
+  const rows = await query
+    .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO])
+    .orderBy({ key, ascending: false })
+    .offset(offset)
+    .limit(limit)
+    .exeForMetadata()
+  return rows.map(convertMetadata)
+}
+
+async function listAndroidAlbums(): Promise<GalleryAlbum[]> {
+  const albums: (GalleryAlbum & { modifiedAt: number })[] = []
+  // The library lists every directory, including those with no photo and the unnamed storage root.
+  for (const album of await Album.getAll()) {
+    const [newestAsset] = await listAssets(0, 1, album.id)
+    const name = newestAsset && (await album.getTitle().catch(() => null))
+    if (name) albums.push({ id: album.id, name, modifiedAt: newestAsset.modifiedAt ?? 0 })
+  }
+  return albums.sort((first, second) => second.modifiedAt - first.modifiedAt)
 }
 
 /** `Asset.getInfo` also resolves the URI, which on iOS downloads or exports the whole file. */

@@ -20,6 +20,12 @@ export interface GalleryAsset {
   previewUri: string
 }
 
+/** One of the phone's own albums, such as Camera or Screenshots. */
+export interface GalleryAlbum {
+  id: string
+  name: string
+}
+
 export interface PickedMedia extends PickedFile {
   assetId: string | null
 }
@@ -38,8 +44,10 @@ export interface Gallery {
   subscribe(listener: () => void): Unsubscribe
   /** Needs no permission. Returns temporary copies, or none when the user cancels. */
   openPicker(options: { kinds: MediaKind[]; maxCount?: number }): Promise<PickedMedia[]>
+  /** Most recently used first. Empty on iOS, whose system picker has its own album list. */
+  listAlbums(): Promise<GalleryAlbum[]>
   /** Newest first. */
-  listAssets(offset: number, limit: number): Promise<GalleryAsset[]>
+  listAssets(offset: number, limit: number, galleryAlbumId?: string): Promise<GalleryAsset[]>
   /** Returns null when the asset is deleted, or outside the granted access. */
   findAsset(assetId: string): Promise<GalleryAsset | null>
   /** Returns a read-only `file://` URI of the asset's content. */

@@ -1,26 +1,32 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react"
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
-import { clamp, useSharedValue } from "react-native-reanimated"
-import { scheduleOnRN } from "react-native-worklets"
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated"
 import {
   fitContainer,
   Gallery,
   type GalleryRefType,
-  type VerticalPullOptions,
+  type PanGestureEvent,
 } from "react-native-zoom-toolkit"
 
 import type { ImageSize } from "@/services/mediaProcessor"
+import { TRANSITION_MS } from "@/theme/theme"
 
+import { computePageStep } from "./computePageStep"
+import { usePullToClose } from "./usePullToClose"
 import { useViewerControls } from "./viewerContext"
 
-const DISMISS_DISTANCE = 120
-const DISMISS_VELOCITY = 900
 const MAX_SCALE = 4
 const PAGE_GAP = 24
 /** The current page and its two neighbors. */
 const MOUNTED_PAGE_COUNT = 3
+const SLIDE_TIMING = { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) }
 
-export interface MediaPage {
+interface MediaPage {
   id: string
   /** Null makes the page fill the frame. */
   width: number | null
@@ -29,47 +35,70 @@ export interface MediaPage {
 
 interface MediaPagerProps<Page extends MediaPage> {
   pages: Page[]
+  index?: number
   /** The content fills a box of the page's aspect ratio, and receives no touches. */
   renderPage: (page: Page) => ReactNode
-  initialIndex?: number
+  /** Must keep its identity, because `Gallery` holds on to the first one. */
   onIndexChange?: (index: number) => void
-  ref?: Ref<GalleryRefType>
 }
 
 /** Pages inside a `ViewerFrame`, with swipe, pinch, double-tap, and swipe down to close. */
 export function MediaPager<Page extends MediaPage>({
   pages,
+  index = 0,
   renderPage,
-  ...props
+  onIndexChange,
 }: MediaPagerProps<Page>): ReactElement {
-  const { dismissFraction, toggleBars, closeViewer } = useViewerControls()
+  const { toggleBars } = useViewerControls()
+  const { trackPull, finishPull } = usePullToClose()
   const [frameSize, setFrameSize] = useState<ImageSize>(useWindowDimensions())
-  const hasClosed = useSharedValue(false)
+  const slideOffset = useSharedValue(0)
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: slideOffset.get() }] }))
+  const galleryRef = useRef<GalleryRefType>(null)
+  const pageId = pages[index]?.id
+  const [galleryIndex, setGalleryIndex] = useState(index)
 
-  function handlePull({ translateY, velocityY, released }: VerticalPullOptions): void {
-    "worklet"
-    dismissFraction.set(clamp(translateY / DISMISS_DISTANCE, 0, 1))
-    const isDismissal = translateY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY
-    // `released` is reported on every frame while the page animates back.
-    if (!released || !isDismissal || hasClosed.get()) return
-    hasClosed.set(true)
-    scheduleOnRN(closeViewer)
+  useEffect(() => {
+    if (index !== galleryIndex) galleryRef.current?.setIndex(index)
+  }, [galleryIndex, index])
+  // A page that replaces a removed one must not inherit its zoom.
+  useEffect(() => galleryRef.current?.reset(false), [pageId])
+
+  function handleIndexChange(nextIndex: number): void {
+    setGalleryIndex(nextIndex)
+    onIndexChange?.(nextIndex)
+  }
+
+  function handlePanEnd(pan: PanGestureEvent): void {
+    finishPull(false)
+    const pageWidth = frameSize.width + PAGE_GAP
+    const step = computePageStep(pan, pageWidth)
+    if (step === 0 || !pages[index + step] || galleryRef.current?.getState().scale !== 1) return
+    galleryRef.current.setIndex(index + step)
+    slideOffset.set(step * pageWidth + pan.translationX)
+    slideOffset.set(withTiming(0, SLIDE_TIMING))
   }
 
   return (
-    <View onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)} style={styles.fill}>
-      <Gallery
-        data={pages}
-        keyExtractor={({ id }) => id}
-        renderItem={(page) => <View style={fitPage(page, frameSize)}>{renderPage(page)}</View>}
-        gap={PAGE_GAP}
-        maxScale={MAX_SCALE}
-        windowSize={MOUNTED_PAGE_COUNT}
-        tapOnEdgeToItem={false}
-        onTap={toggleBars}
-        onVerticalPull={handlePull}
-        {...props}
-      />
+    <View onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)} style={styles.frame}>
+      <Animated.View style={[styles.frame, slideStyle]}>
+        <Gallery
+          ref={galleryRef}
+          data={pages}
+          initialIndex={index}
+          keyExtractor={({ id }) => id}
+          renderItem={(page) => <View style={fitPage(page, frameSize)}>{renderPage(page)}</View>}
+          gap={PAGE_GAP}
+          maxScale={MAX_SCALE}
+          windowSize={MOUNTED_PAGE_COUNT}
+          tapOnEdgeToItem={false}
+          onIndexChange={handleIndexChange}
+          onTap={toggleBars}
+          onVerticalPull={trackPull}
+          onPanEnd={handlePanEnd}
+          onSwipe={(direction) => finishPull(direction === "down")}
+        />
+      </Animated.View>
     </View>
   )
 }
@@ -79,4 +108,4 @@ function fitPage({ width, height }: MediaPage, frameSize: ImageSize): ImageSize 
   return { width: frameSize.width, height: frameSize.height }
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } })
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: "hidden" } })

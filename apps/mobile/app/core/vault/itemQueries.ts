@@ -26,8 +26,9 @@ export async function listItems(
   cursor: ItemCursor | null = null,
 ): Promise<ItemPage> {
   const dateField = collection === "trash" ? "deletedAt" : collection.sortOrder
+  // Without COLLATE, SQLite seeks by date alone and scans the items that share that date.
   const isAfterCursor = cursor
-    ? sql`(${items[dateField]}, ${items.sequence}) < (${cursor.date}, ${cursor.sequence})`
+    ? sql`(${items[dateField]}, ${items.sequence}) < (${cursor.date}, ${cursor.sequence} COLLATE BINARY)`
     : undefined
   const rows = await database.queries
     .select()

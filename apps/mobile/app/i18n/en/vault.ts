@@ -91,7 +91,7 @@ export const vault = {
 
   access: {
     title: "Allow access to your photos",
-    add: "Access is needed to copy the photos and videos you choose into your vault, and to delete the originals when you say so. Nothing leaves this phone.",
+    add: "Access is needed to copy the photos and videos you choose into your vault, and to delete the originals when you say so.",
     unhide: "Access is needed to put items back in your gallery. They stay in your vault for now.",
     deleteOriginals: "Access is needed to delete the originals from your gallery.",
   },
@@ -99,12 +99,13 @@ export const vault = {
   gallery: {
     title: "Gallery",
     hint: "Tap or slide to pick",
+    all: "All",
     hide_one: "Hide 1 item",
     hide_other: "Hide {{count, number}} items",
     emptyTitle: "No photos or videos",
     emptyMessage: "There’s nothing here to hide. You can still add from your files.",
-    limitedTitle: "Only some photos are shown",
-    limitedMessage: "You can hide only the photos and videos you’ve given this app access to.",
+    limitedTitle: "Access is limited",
+    limitedMessage: "You can hide only the photos and videos you’ve allowed here.",
     chooseMore: "Choose more",
   },
 
@@ -226,7 +227,7 @@ export const vault = {
     },
     noSpace: {
       title: "Not enough free space",
-      message: "Free up {{size}} on this phone to play this video.",
+      message: "Free up {{size}} to play this video.",
     },
   },
 
@@ -237,7 +238,6 @@ export const vault = {
     dimensions: "Dimensions",
     duration: "Length",
     size: "Size",
-    album: "Album",
     originalRemains: "The original is still in your gallery",
   },
 

@@ -16,6 +16,7 @@ import { useStyles } from "@/theme/context"
 import type { Theme } from "@/theme/theme"
 
 import { ChatsTile } from "../chat/ChatsTile"
+import { ContactsTile } from "../contacts/ContactsTile"
 import { useAlbumMenuItems } from "./actions/useAlbumMenuItems"
 import { AlbumsHeading } from "./home/AlbumsHeading"
 import { AlbumsPlaceholder } from "./home/AlbumsPlaceholder"
@@ -75,6 +76,7 @@ function ListHeader({ hasAlbums }: { hasAlbums: boolean }): ReactElement {
   return (
     <View style={styles.section}>
       <View style={styles.shortcuts}>
+        <ContactsTile />
         <ChatsTile />
       </View>
       <OriginalsNotice originalCount={totals?.originalCount ?? 0} onPress={review.startReview} />

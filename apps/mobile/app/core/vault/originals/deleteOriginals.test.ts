@@ -11,7 +11,7 @@ import {
 } from "@test/support/vault/mediaFixtures"
 
 import { deleteOriginals } from "./deleteOriginals"
-import { forgetMissingOriginals, summarizeOriginals } from "./remainingOriginals"
+import { untrackMissingOriginals, summarizeOriginals } from "./remainingOriginals"
 import { encodeUtf8 } from "../../crypto/encoding"
 import type { VaultContext } from "../../session/context"
 import { DAY_MS } from "../../units"
@@ -201,22 +201,22 @@ describe("deleteOriginals", () => {
   })
 })
 
-describe("forgetMissingOriginals", () => {
-  it("forgets only the originals that were deleted in the gallery app", async () => {
+describe("untrackMissingOriginals", () => {
+  it("untracks only the originals that were deleted in the gallery app", async () => {
     const fixture = await createOriginalFixture()
     await importNewAssets(fixture, fixture.albumId, 1)
     await fixture.gallery.removeAssets([fixture.asset.id])
 
-    await forgetMissingOriginals(fixture.vault)
+    await untrackMissingOriginals(fixture.vault)
 
     expect(await countOriginals(fixture.vault)).toBe(1)
   })
 
-  it("forgets nothing while access is denied", async () => {
+  it("untracks nothing while access is denied", async () => {
     const { vault, services } = await createOriginalFixture()
     services.system.deniedPermissions.add("gallery")
 
-    await forgetMissingOriginals(vault)
+    await untrackMissingOriginals(vault)
 
     expect(await countOriginals(vault)).toBe(1)
   })

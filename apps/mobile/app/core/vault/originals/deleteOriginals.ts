@@ -1,7 +1,7 @@
 import { type GalleryAccess, MAX_DELETION_COUNT } from "@/services/gallery"
 
 import { checkOriginal, checkOriginalMetadata, type OriginalState } from "./checkOriginal"
-import { findItemsWithOriginal, forgetOriginals } from "./remainingOriginals"
+import { findItemsWithOriginal, untrackOriginals } from "./remainingOriginals"
 import { throwIfAborted } from "../../async/abort"
 import type { VaultContext } from "../../session/context"
 import { splitIntoBatches } from "../../storage/batches"
@@ -39,7 +39,7 @@ export async function deleteOriginals(
     if (state === "identical") verifiedIds.push(item.id)
     else results.push({ item, status: interpretState(state, access) })
   })
-  await forgetDeletedOriginals(vault, results)
+  await untrackDeletedOriginals(vault, results)
 
   let isRefused = false
   for (const batchIds of splitIntoBatches(verifiedIds, MAX_DELETION_COUNT)) {
@@ -92,11 +92,11 @@ async function confirmDeletion(
     const isDeleted = (await checkOriginalMetadata(vault, item)) === "missing"
     results.push({ item, status: isDeleted ? "deleted" : remainingStatus })
   }
-  await forgetDeletedOriginals(vault, results)
+  await untrackDeletedOriginals(vault, results)
   return results
 }
 
-function forgetDeletedOriginals(vault: VaultContext, results: OriginalResult[]): Promise<void> {
+function untrackDeletedOriginals(vault: VaultContext, results: OriginalResult[]): Promise<void> {
   const deletedIds = results.flatMap(({ item, status }) => (status === "deleted" ? item.id : []))
-  return forgetOriginals(vault, deletedIds)
+  return untrackOriginals(vault, deletedIds)
 }

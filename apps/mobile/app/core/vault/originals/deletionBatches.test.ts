@@ -10,14 +10,12 @@ async function createLargeBatch() {
   const { vault, services } = await createVaultFixture()
   const asset = await services.gallery.addAsset()
   await seedItemRows(vault, 2001)
-  await vault.database.queries
-    .update(items)
-    .set({
-      hasOriginal: true,
-      isPickerCopy: true,
-      assetId: items.id,
-      assetModifiedAt: asset.modifiedAt,
-    })
+  await vault.database.queries.update(items).set({
+    hasOriginal: true,
+    isPickerCopy: true,
+    assetId: items.id,
+    assetModifiedAt: asset.modifiedAt,
+  })
   jest.spyOn(services.gallery, "findAsset").mockResolvedValue(asset)
   const deleteAssets = jest.spyOn(services.gallery, "deleteAssets")
   const { itemIds } = await summarizeOriginals(vault, "all")

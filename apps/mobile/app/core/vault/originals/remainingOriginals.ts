@@ -41,15 +41,15 @@ export async function findItemsWithOriginal(
 }
 
 /** Stops counting these items' originals as remaining. */
-export async function forgetOriginals(vault: VaultContext, itemIds: string[]): Promise<void> {
+export async function untrackOriginals(vault: VaultContext, itemIds: string[]): Promise<void> {
   if (itemIds.length > 0) await updateItems(vault, itemIds, { hasOriginal: false })
 }
 
 /**
- * Forgets originals that were deleted outside the app. It works from the newest item and stops at
+ * Untracks originals that were deleted outside the app. It works from the newest item and stops at
  * the first page that has none, so an unlock never queries the gallery for every item.
  */
-export async function forgetMissingOriginals(vault: VaultContext): Promise<void> {
+export async function untrackMissingOriginals(vault: VaultContext): Promise<void> {
   let page = await listRefreshPage(vault)
   // Without full access, an asset that still exists can look deleted.
   if (page.length === 0 || (await vault.services.gallery.getAccess()) !== "full") return
@@ -60,7 +60,7 @@ export async function forgetMissingOriginals(vault: VaultContext): Promise<void>
       if ((await checkOriginalMetadata(vault, item)) === "missing") missingIds.push(item.id)
     }
     if (missingIds.length === 0) return
-    await forgetOriginals(vault, missingIds)
+    await untrackOriginals(vault, missingIds)
     page = await listRefreshPage(vault, page.at(-1))
   }
 }

@@ -8,6 +8,7 @@ import { GestureDetector } from "react-native-gesture-handler"
 import { LoadErrorState } from "@/components/EmptyState"
 import { useFloatingBarInset } from "@/components/layout/insets"
 import { Skeleton } from "@/components/Skeleton"
+import { useTheme } from "@/theme/context"
 
 import { useDragSelection } from "./useDragSelection"
 import type { Selection } from "./useSelection"
@@ -35,6 +36,7 @@ export function MediaGrid<Entry extends { id: string }>({
   renderCell,
 }: MediaGridProps<Entry>): ReactElement {
   const { width } = useWindowDimensions()
+  const { spacing } = useTheme()
   const paddingBottom = useFloatingBarInset()
   const listRef = useRef<FlashListRef<Entry>>(null)
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round(width / PREFERRED_CELL_WIDTH))
@@ -58,7 +60,9 @@ export function MediaGrid<Entry extends { id: string }>({
     return (
       <ScrollView contentContainerStyle={[styles.emptyContent, { paddingBottom }]}>
         {header}
-        {emptyState}
+        <View style={[styles.emptyContent, { paddingHorizontal: spacing.gutter }]}>
+          {emptyState}
+        </View>
       </ScrollView>
     )
   }

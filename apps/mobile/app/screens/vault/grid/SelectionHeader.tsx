@@ -2,12 +2,12 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 import { ScreenHeader } from "@/components/layout/ScreenHeader"
-import { PillButton } from "@/components/PillButton"
 import { type ItemCollection, listItemIds } from "@/core/vault/itemQueries"
 import { useAction } from "@/hooks/useAction"
 import { useBackButton } from "@/hooks/useBackButton"
 import { useVault } from "@/hooks/useVault"
 
+import { SelectAllButton } from "./SelectAllButton"
 import type { Selection } from "./useSelection"
 
 interface SelectionHeaderProps {
@@ -32,11 +32,11 @@ export function SelectionHeader({
       leadingAction="close"
       onLeadingPress={selection.endSelection}
       actions={
-        selection.ids.size < itemCount ? (
-          <PillButton label={t("vault.selection.selectAll")} onPress={selectAll.run} />
-        ) : (
-          <PillButton label={t("vault.selection.clear")} onPress={() => selection.selectIds([])} />
-        )
+        <SelectAllButton
+          selection={selection}
+          isAllSelected={selection.ids.size >= itemCount}
+          onSelectAll={selectAll.run}
+        />
       }
     />
   )

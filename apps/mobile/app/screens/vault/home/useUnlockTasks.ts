@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { runInBackground } from "@/core/session/backgroundTask"
 import { takeDeferredSelection } from "@/core/vault/import/deferredSelection"
-import { forgetMissingOriginals } from "@/core/vault/originals/remainingOriginals"
+import { untrackMissingOriginals } from "@/core/vault/originals/remainingOriginals"
 import { purgeExpiredItems } from "@/core/vault/trash"
 import { useAction } from "@/hooks/useAction"
 import { useDialogs } from "@/hooks/useDialogs"
@@ -41,7 +41,7 @@ export function useUnlockTasks(): void {
 
   useEffect(() => {
     runInBackground(vault, purgeExpiredItems(vault))
-    runInBackground(vault, forgetMissingOriginals(vault))
+    runInBackground(vault, untrackMissingOriginals(vault))
     resumeImport()
   }, [resumeImport, vault])
 }

@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native"
 
-import { pressButton, unlockWithPin } from "@test/support/interactions"
+import { pressButton, pressControl, unlockWithPin } from "@test/support/interactions"
 import { launchApp } from "@test/support/renderApp"
+import { addAssets } from "@test/support/vault/mediaFixtures"
 import {
   chooseAddSource,
   importWholeGallery,
@@ -19,6 +20,18 @@ describe("adding from an empty vault", () => {
     await pressButton("Back")
 
     expect(await screen.findByRole("button", { name: "My photos, 2 items" })).toBeOnTheScreen()
+  })
+
+  it("keeps the selection across the phone's albums", async () => {
+    const { services } = await renderEmptyVault()
+    await addAssets(services, [{ fileName: "meme.gif" }, { fileName: "ticket.png" }])
+    await chooseAddSource("From gallery")
+
+    await pressControl("checkbox", "meme.gif")
+    await pressControl("radio", "Camera")
+    await pressButton("Select all")
+
+    expect(await screen.findByRole("button", { name: "Hide 3 items" })).toBeOnTheScreen()
   })
 
   it("names a file that could not be added", async () => {
@@ -62,7 +75,7 @@ describe("gallery access", () => {
 
     await chooseAddSource("From gallery")
 
-    expect(await screen.findByText("Only some photos are shown")).toBeOnTheScreen()
+    expect(await screen.findByText("Access is limited")).toBeOnTheScreen()
     expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen()
   })
 })

@@ -36,8 +36,8 @@ function pauseSecondFile({ mediaProcessor }: TestServices) {
   })
 }
 
-async function startPausedImport() {
-  const fixture = await renderEmptyVault()
+async function startPausedImport(assetCount = 2) {
+  const fixture = await renderEmptyVault(assetCount)
   fixture.services.gallery.pickerReturnsAssetIds = true
   const pause = pauseSecondFile(fixture.services)
   await chooseAddSource("From gallery")
@@ -73,6 +73,17 @@ describe("time in the system picker, with auto-lock at 0", () => {
     await enterPin(REAL_PIN, "Unlock")
 
     expect(await screen.findByText("2 items are safe in your vault")).toBeOnTheScreen()
+  })
+})
+
+describe("Cancel during an import", () => {
+  it("asks for consent for the finished items only", async () => {
+    const { resumeImport } = await startPausedImport(3)
+
+    await pressButton("Cancel")
+    resumeImport()
+
+    expect(await screen.findByText(/^(1 item is|2 items are) safe in your vault/)).toBeOnTheScreen()
   })
 })
 

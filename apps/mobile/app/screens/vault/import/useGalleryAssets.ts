@@ -14,7 +14,9 @@ export const GALLERY_QUERY_KEY = ["gallery"]
 const FIRST_PAGE_SIZE = 120
 
 /** The phone's photos and videos, reloaded whenever the gallery changes. */
-export function useGalleryAssets(): UseInfiniteQueryResult<GalleryAsset[]> {
+export function useGalleryAssets(
+  galleryAlbumId: string | undefined,
+): UseInfiniteQueryResult<GalleryAsset[]> {
   const { gallery } = useServices()
   const queryClient = useQueryClient()
   useEffect(
@@ -24,13 +26,18 @@ export function useGalleryAssets(): UseInfiniteQueryResult<GalleryAsset[]> {
   )
 
   return useInfiniteQuery({
-    queryKey: [...GALLERY_QUERY_KEY, "assets"],
-    queryFn: ({ pageParam: offset }) => gallery.listAssets(offset, computePageSize(offset)),
+    queryKey: [...GALLERY_QUERY_KEY, "assets", galleryAlbumId],
+    queryFn: ({ pageParam: offset }) =>
+      gallery.listAssets(offset, computePageSize(offset), galleryAlbumId),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
       page.length < computePageSize(offset) ? null : offset + page.length,
     select: flattenPages,
   })
+}
+
+export function removeDuplicateAssets(assets: GalleryAsset[]): GalleryAsset[] {
+  return [...new Map(assets.map((asset) => [asset.id, asset])).values()]
 }
 
 /** Pages double, so that Select all reaches the end of a large gallery in a few queries. */
@@ -40,5 +47,5 @@ function computePageSize(offset: number): number {
 
 /** An asset that arrives between two queries shifts the offsets, and repeats an entry. */
 function flattenPages({ pages }: InfiniteData<GalleryAsset[]>): GalleryAsset[] {
-  return [...new Map(pages.flat().map((asset) => [asset.id, asset])).values()]
+  return removeDuplicateAssets(pages.flat())
 }

@@ -26,14 +26,14 @@ interface ConsentSheetProps {
   request: ConsentRequest
   onDelete: () => void
   onKeep: () => void
-  onForget: () => void
+  onUntrack: () => void
 }
 
 export function ConsentSheet({
   request,
   onDelete,
   onKeep,
-  onForget,
+  onUntrack,
 }: ConsentSheetProps): ReactElement {
   const { t } = useTranslation()
   const { trigger, originals, duplicateCount } = request
@@ -44,7 +44,11 @@ export function ConsentSheet({
       {trigger === "import" ? (
         <Button label={t("vault.originals.keep", { count })} variant="secondary" onPress={onKeep} />
       ) : (
-        <Button label={t("vault.originals.stopReminding")} variant="secondary" onPress={onForget} />
+        <Button
+          label={t("vault.originals.stopReminding")}
+          variant="secondary"
+          onPress={onUntrack}
+        />
       )}
     </>
   )

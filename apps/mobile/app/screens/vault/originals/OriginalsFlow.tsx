@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import type { FileJobProgress } from "@/core/vault/fileJob"
 import { deleteOriginals, type OriginalResult } from "@/core/vault/originals/deleteOriginals"
-import { forgetOriginals } from "@/core/vault/originals/remainingOriginals"
+import { untrackOriginals } from "@/core/vault/originals/remainingOriginals"
 import { useAction } from "@/hooks/useAction"
 import { useJob } from "@/hooks/useJob"
 import { usePermissionPrompt } from "@/hooks/usePermissionPrompt"
@@ -34,7 +34,7 @@ export function OriginalsFlow({ request, onFinish }: OriginalsFlowProps): ReactE
   const [summary, setSummary] = useState<DeletionSummary | null>(null)
   const { itemIds } = request.originals
 
-  const forgetting = useAction(() => forgetOriginals(vault, itemIds).then(onFinish))
+  const untracking = useAction(() => untrackOriginals(vault, itemIds).then(onFinish))
   const deletion = useAction(async () => {
     const result = await job.runJob((options) => deleteOriginals(vault, itemIds, options))
     if (result.status === "accessDenied") {
@@ -63,7 +63,7 @@ export function OriginalsFlow({ request, onFinish }: OriginalsFlowProps): ReactE
       request={request}
       onDelete={deletion.run}
       onKeep={onFinish}
-      onForget={forgetting.run}
+      onUntrack={untracking.run}
     />
   )
 }

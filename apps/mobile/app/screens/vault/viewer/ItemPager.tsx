@@ -1,7 +1,6 @@
-import { type ReactElement, useEffect, useRef } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
-import type { GalleryRefType } from "react-native-zoom-toolkit"
 
 import { MediaPager } from "@/components/media/MediaPager"
 import type { VideoPlayback } from "@/components/media/VideoPlayback"
@@ -18,21 +17,7 @@ interface ItemPagerProps {
 
 export function ItemPager({ items, index, playback, onIndexChange }: ItemPagerProps): ReactElement {
   const { t } = useTranslation()
-  const pagerRef = useRef<GalleryRefType>(null)
-  const swipedItemIdRef = useRef(items[index]?.id)
   const currentItem = items[index]
-
-  // After a removal or a screen reader's action, the pager must follow and drop its zoom.
-  useEffect(() => {
-    if (currentItem?.id === swipedItemIdRef.current) return
-    swipedItemIdRef.current = currentItem?.id
-    pagerRef.current?.setIndex(index)
-  }, [currentItem?.id, index])
-
-  function handleSwipe(nextIndex: number): void {
-    swipedItemIdRef.current = items[nextIndex]?.id
-    onIndexChange(nextIndex)
-  }
 
   return (
     <View
@@ -48,10 +33,9 @@ export function ItemPager({ items, index, playback, onIndexChange }: ItemPagerPr
       style={styles.fill}
     >
       <MediaPager
-        ref={pagerRef}
         pages={items}
-        initialIndex={index}
-        onIndexChange={handleSwipe}
+        index={index}
+        onIndexChange={onIndexChange}
         renderPage={(item) => (
           <View aria-hidden={item !== currentItem} style={styles.fill}>
             <ItemPage item={item} isCurrent={item === currentItem} playback={playback} />
