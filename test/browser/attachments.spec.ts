@@ -21,6 +21,16 @@ function getVideoPositionSec({ page }: BrowserDevice): Promise<number> {
   return page.locator("video").evaluate((video: HTMLVideoElement) => video.currentTime)
 }
 
+/** Sends the press and the first move together, since a pause between them is a long press. */
+async function dragRight(locator: Locator): Promise<void> {
+  const { mouse } = locator.page()
+  await locator.hover({ position: { x: 10, y: 20 } })
+  const { x = 0, y = 0 } = (await locator.boundingBox()) ?? {}
+  await Promise.all([mouse.down(), mouse.move(x + 18, y + 20), mouse.move(x + 22, y + 20)])
+  await mouse.move(x + 150, y + 20, { steps: 6 })
+  await mouse.up()
+}
+
 test("every media type reaches the other phone", async ({ openDevice }) => {
   const { mira, jonas } = await openChatPair(openDevice)
 
@@ -44,18 +54,21 @@ test("every media type reaches the other phone", async ({ openDevice }) => {
   })
 
   await test.step("a voice note plays", async () => {
-    await sendVoiceNote(mira, 4)
+    await sendVoiceNote(mira, 7)
     await jonas.pressButton("Play voice note")
     await expect(jonas.getButton("Pause voice note")).toBeVisible()
   })
+})
 
-  await test.step("a view-once photo is shown once", async () => {
-    await sendFromGallery(mira, LANDSCAPE_PHOTO, { isViewOnce: true })
-    await jonas.pressButton(/^Tap to view/)
-    await expect(getViewerPhoto(jonas)).toHaveJSProperty("naturalWidth", SAMPLE_PHOTO_WIDTH)
-    await jonas.pressButton("Close")
-    await expect(jonas.getText("Opened")).toBeVisible()
-  })
+test("a view-once photo is shown once", async ({ openDevice }) => {
+  const { mira, jonas } = await openChatPair(openDevice)
+  await sendFromGallery(mira, LANDSCAPE_PHOTO, { isViewOnce: true })
+
+  await jonas.pressButton(/^Tap to view/)
+  await expect(getViewerPhoto(jonas)).toHaveJSProperty("naturalWidth", SAMPLE_PHOTO_WIDTH)
+  await jonas.pressButton("Close")
+
+  await expect(jonas.getText("Opened")).toBeVisible()
 })
 
 test("sliding left discards a held recording", async ({ openDevice }) => {
@@ -74,11 +87,7 @@ test("dragging over a waveform seeks instead of replying", async ({ openDevice }
   await sendVoiceNote(mira, 4)
   const waveform = jonas.page.getByRole("slider", { disabled: false })
 
-  await waveform.dragTo(waveform, {
-    sourcePosition: { x: 10, y: 20 },
-    targetPosition: { x: 150, y: 20 },
-    steps: 20,
-  })
+  await dragRight(waveform)
 
   await expect(waveform).not.toHaveAttribute("aria-valuenow", "0")
   await expect(jonas.getText(/^Replying to/)).toHaveCount(0)

@@ -21,7 +21,8 @@ export const attachments = {
     },
     denied: {
       title: "Allow access to photos",
-      message: "Alcove needs it to find the GIFs in your gallery. Files works without it.",
+      message:
+        "Alcove needs it to find the GIFs in your gallery. You can also choose one from Files.",
     },
     allowMore: "Allow more photos",
   },
@@ -89,7 +90,7 @@ export const attachments = {
   viewOnce: {
     label: "View once",
     offHint: "Stays in the chat",
-    onHint: "Opens once, then it’s gone",
+    onHint: "Gone after one view",
     gifHint: "Not available with a GIF",
     tapToView: "Tap to view",
     opened: "Opened",

@@ -66,13 +66,8 @@ function RowContent(props: VisualContentProps & { transfer: Transfer | null }): 
   return (
     <>
       {transfer ? (
-        <View
-          style={[
-            styles.transferIcon,
-            transfer.fraction === null && styles.ring,
-            { borderColor: colors.track },
-          ]}
-        >
+        <View style={styles.transferIcon}>
+          <View style={[styles.ring, { borderColor: colors.track }]} />
           <TransferIcon transfer={transfer} size={BADGE_SIZE} color={colors.accent} />
         </View>
       ) : (
@@ -125,6 +120,6 @@ const createStyles = ({ radius, spacing }: Theme) =>
       alignItems: "center",
       justifyContent: "center",
     },
-    ring: { borderRadius: radius.pill, borderWidth: 2 },
+    ring: { position: "absolute", inset: 0, borderRadius: radius.pill, borderWidth: 2 },
     lines: { flexShrink: 1 },
   })

@@ -22,7 +22,7 @@ import { BAR_SPACING, Waveform } from "../voice/Waveform"
 
 const DISC_SIZE = 38
 const BUTTON_SIZE = 56
-const END_PADDING = 12
+const END_PADDING = 6
 
 interface TrackProps extends BubbleContentProps {
   playback: VoicePlayback
@@ -95,9 +95,9 @@ function Track({ message, attachment, width, playback, transfer }: TrackProps): 
     >
       <Waveform
         levels={levels}
-        color={colors.track}
+        color={colors.accent}
         highlightedBarCount={Math.ceil((barCount * positionSec) / (durationSec || 1))}
-        highlightColor={colors.accent}
+        dimmedColor={colors.secondaryText}
       />
       <Text
         variant="small"

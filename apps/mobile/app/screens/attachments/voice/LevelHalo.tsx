@@ -29,8 +29,8 @@ const createStyles = ({ colors, radius }: Theme) =>
     halo: {
       position: "absolute",
       inset: 0,
-      opacity: 0.2,
+      opacity: 0.3,
       borderRadius: radius.pill,
-      backgroundColor: colors.action,
+      backgroundColor: colors.accent,
     },
   })

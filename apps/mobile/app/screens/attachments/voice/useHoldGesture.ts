@@ -30,7 +30,6 @@ export function useHoldGesture(
   }
 
   const gesture = Gesture.Pan()
-    .withTestId("record-gesture")
     .enabled(canStart || isHeld)
     .activateAfterLongPress(HOLD_DELAY_MS)
     .onStart(() => {
