@@ -93,7 +93,8 @@ export async function addHiddenContact(
   options?: ContactOptions,
 ): Promise<HiddenContact> {
   const { id } = await importNewContact(fixture, options)
-  await deleteSystemEntry(fixture.vault, id)
+  const status = await deleteSystemEntry(fixture.vault, id)
+  if (status !== "deleted") throw new Error(`deleteSystemEntry returned status=${status}`)
   return getContact(fixture.vault, id)
 }
 

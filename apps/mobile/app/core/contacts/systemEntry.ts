@@ -1,4 +1,4 @@
-import isEqual from "fast-deep-equal"
+import { hex } from "@scure/base"
 
 import type { FieldName, SystemContact } from "@/services/addressBook"
 
@@ -75,8 +75,6 @@ async function hasIdenticalPhoto(
   const { sodium } = vault.services
   const fileId = await findIntactPhotoId(vault, contact)
   if (fileId === null) return false
-  return isEqual(
-    hashBytes(sodium, await vault.files.decryptBytes({ fileId })),
-    hashBytes(sodium, photo),
-  )
+  const storedPhoto = await vault.files.decryptBytes({ fileId })
+  return hex.encode(hashBytes(sodium, storedPhoto)) === hex.encode(hashBytes(sodium, photo))
 }
