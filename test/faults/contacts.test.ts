@@ -48,7 +48,8 @@ describe.each(FAULT_KINDS)("after a %s fault at any write", (kind) => {
       const { id } = await addHiddenContact(fixture, CONTACT)
       return {
         device: fixture.device,
-        runOperation: () => expect(restoreContact(fixture.vault, id)).resolves.toEqual({ status: "restored" }),
+        runOperation: () =>
+          expect(restoreContact(fixture.vault, id)).resolves.toEqual({ status: "restored" }),
         verifyState: () => expectCompleteCopy(fixture.device),
       }
     }))

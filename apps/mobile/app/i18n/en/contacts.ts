@@ -7,7 +7,7 @@ export const contacts = {
   search: "Search contacts",
   empty: {
     title: "No private contacts yet",
-    message: "Move someone here from your phone’s contacts. You can still call and message them.",
+    message: "Move people out of your phone’s contacts, and call or message them from here.",
   },
   noMatches: { title: "No matches", message: "Try part of a name, number, email or note." },
   permission: {
@@ -35,9 +35,10 @@ export const contacts = {
     title: "Delete {{name}} from your phone?",
     message:
       "A copy is in your vault. Deleting also reaches synced accounts, such as Google or iCloud, and their other devices.",
-    neverCopied: "Groups, ringtones and custom fields can’t be copied and will be lost.",
+    neverCopied:
+      "Groups, ringtones, custom fields and any second note or employer can’t be copied and will be lost.",
     noteNeverCopied:
-      "Notes, groups and ringtones can’t be copied on this phone and will be lost. If the contact has a note, paste it in here first.",
+      "Notes, groups and ringtones can’t be copied on this phone and will be lost. If the contact has a note, keep it for now and paste the note here first.",
     differences: "These differ from your vault’s copy and will be lost: {{fields}}.",
     keep: "Keep on phone",
     deleted: "Deleted from your phone’s contacts",
@@ -77,10 +78,8 @@ export const contacts = {
   deletion: {
     action: "Delete contact",
     title: "Delete {{name}}?",
-    onlyCopy:
-      "This contact isn’t in your phone’s contacts. Its details, photo and note will be gone for good.",
-    vaultCopy:
-      "Your vault’s copy and its note will be gone for good. The one in your phone’s contacts stays.",
+    message:
+      "Your vault’s copy, with its photo and note, will be gone for good. Your phone’s contacts aren’t changed.",
     deleted: "Contact deleted",
   },
   edit: {

@@ -66,7 +66,7 @@ function buildRestoreQuestion(contact: HiddenContact): ConfirmOptions {
 function buildDeletionQuestion(contact: HiddenContact): ConfirmOptions {
   return {
     title: i18n.t("contacts.deletion.title", { name: getContactTitle(contact) }),
-    message: i18n.t(`contacts.deletion.${contact.systemId === null ? "onlyCopy" : "vaultCopy"}`),
+    message: i18n.t("contacts.deletion.message"),
     confirmLabel: i18n.t("common.delete"),
   }
 }
