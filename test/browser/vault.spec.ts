@@ -133,7 +133,7 @@ test("a drag across the grid selects a range", async ({ device }) => {
   await openGalleryGrid(device)
   await device.page.getByRole("radio", { name: "Camera" }).hover()
 
-  await dragFingers(device, { x: 60, y: 250, deltaX: 270, deltaY: 70 })
+  await dragFingers(device, { x: 60, y: 200, deltaX: 270, deltaY: 100 })
 
   await expect(device.getButton("Hide 6 items")).toBeVisible()
 })

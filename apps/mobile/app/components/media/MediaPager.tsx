@@ -50,7 +50,7 @@ export function MediaPager<Page extends MediaPage>({
   onIndexChange,
 }: MediaPagerProps<Page>): ReactElement {
   const { toggleBars } = useViewerControls()
-  const { trackPull, finishPull } = usePullToClose()
+  const pullHandlers = usePullToClose()
   const [frameSize, setFrameSize] = useState<ImageSize>(useWindowDimensions())
   const slideOffset = useSharedValue(0)
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: slideOffset.get() }] }))
@@ -70,7 +70,6 @@ export function MediaPager<Page extends MediaPage>({
   }
 
   function handlePanEnd(pan: PanGestureEvent): void {
-    finishPull(false)
     const pageWidth = frameSize.width + PAGE_GAP
     const step = computePageStep(pan, pageWidth)
     if (step === 0 || !pages[index + step] || galleryRef.current?.getState().scale !== 1) return
@@ -94,9 +93,8 @@ export function MediaPager<Page extends MediaPage>({
           tapOnEdgeToItem={false}
           onIndexChange={handleIndexChange}
           onTap={toggleBars}
-          onVerticalPull={trackPull}
           onPanEnd={handlePanEnd}
-          onSwipe={(direction) => finishPull(direction === "down")}
+          {...pullHandlers}
         />
       </Animated.View>
     </View>

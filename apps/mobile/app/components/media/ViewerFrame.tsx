@@ -1,12 +1,7 @@
 import { StatusBar } from "expo-status-bar"
 import { type ReactElement, type ReactNode, useMemo, useReducer } from "react"
 import { StyleSheet, View } from "react-native"
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated"
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useBackButton } from "@/hooks/useBackButton"
@@ -41,16 +36,13 @@ export function ViewerFrame({
   const topInset = useSafeAreaInsets().top
   const bottomInset = useBottomInset()
   const [areBarsVisible, toggleBars] = useReducer((isVisible) => !isVisible, true)
-  const dismissFraction = useSharedValue(0)
+  const isPulling = useSharedValue(false)
   const controls = useMemo(
-    () => ({ dismissFraction, toggleBars, closeViewer: onClose }),
-    [dismissFraction, onClose],
-  )
-  const barOpacity = useDerivedValue(() =>
-    withTiming(areBarsVisible ? 1 : 0, { duration: TRANSITION_MS }),
+    () => ({ isPulling, toggleBars, closeViewer: onClose }),
+    [isPulling, onClose],
   )
   const barStyle = useAnimatedStyle(() => ({
-    opacity: barOpacity.get() * (1 - dismissFraction.get()),
+    opacity: withTiming(areBarsVisible && !isPulling.get() ? 1 : 0, { duration: TRANSITION_MS }),
   }))
   // Hidden bars stay in the accessibility tree, because a screen reader cannot tap them back.
   const pointerEvents = areBarsVisible ? "box-none" : "none"

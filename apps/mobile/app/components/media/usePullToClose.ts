@@ -1,30 +1,37 @@
-import { clamp, withTiming } from "react-native-reanimated"
-import type { VerticalPullOptions } from "react-native-zoom-toolkit"
+import { useSharedValue } from "react-native-reanimated"
+import { scheduleOnRN } from "react-native-worklets"
+import type { GalleryProps } from "react-native-zoom-toolkit"
 
 import { useViewerControls } from "./viewerContext"
 
 const DISMISS_DISTANCE = 120
+const DISMISS_VELOCITY = 900
 
-interface PullHandlers {
-  /** A worklet. */
-  trackPull: (pull: VerticalPullOptions) => void
-  finishPull: (isFlickDown: boolean) => void
-}
+/** Returns the `Gallery` worklets that close the viewer after a long or fast pull downward. */
+export function usePullToClose(): Pick<GalleryProps, "onVerticalPull" | "onUpdate"> {
+  const { isPulling, closeViewer } = useViewerControls()
+  const shouldClose = useSharedValue(false)
 
-export function usePullToClose(): PullHandlers {
-  const { dismissFraction, closeViewer } = useViewerControls()
-
-  function trackPull({ translateY, released }: VerticalPullOptions): void {
+  function endPull(): void {
     "worklet"
-    if (!released) dismissFraction.set(clamp(translateY / DISMISS_DISTANCE, 0, 1))
+    if (shouldClose.get()) scheduleOnRN(closeViewer)
+    shouldClose.set(false)
+    isPulling.set(false)
   }
 
-  // `trackPull` cannot decide this: under reduced motion it never sees the release.
-  function finishPull(isFlickDown: boolean): void {
-    const fraction = dismissFraction.get()
-    if (fraction === 1 || (isFlickDown && fraction > 0)) closeViewer()
-    dismissFraction.set(withTiming(0))
+  return {
+    onVerticalPull: ({ translateY, velocityY, released }) => {
+      "worklet"
+      if (released) return endPull()
+      isPulling.set(translateY !== 0)
+      shouldClose.set(
+        translateY > DISMISS_DISTANCE || (translateY > 0 && velocityY > DISMISS_VELOCITY),
+      )
+    },
+    // Under reduced motion the page jumps back at once, and `released` is never reported.
+    onUpdate: ({ translateY }) => {
+      "worklet"
+      if (translateY === 0) endPull()
+    },
   }
-
-  return { trackPull, finishPull }
 }

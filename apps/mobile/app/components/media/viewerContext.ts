@@ -2,9 +2,9 @@ import { createContext, useContext } from "react"
 import type { SharedValue } from "react-native-reanimated"
 
 /** What a `ViewerFrame` offers to the media inside it. */
-export interface ViewerControls {
-  /** How far the media has been dragged toward closing, from 0 to 1. */
-  dismissFraction: SharedValue<number>
+interface ViewerControls {
+  /** True while the media is dragged vertically. */
+  isPulling: SharedValue<boolean>
   toggleBars: () => void
   closeViewer: () => void
 }

@@ -9,7 +9,7 @@ const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u
  */
 const GRAPHEME = /\p{Regional_Indicator}{2}|.(?:\p{M}|\p{Emoji_Modifier}|\u200D.)*/gu
 
-export type AlbumNameResult = { status: "valid"; name: string } | { status: "empty" | "tooLong" }
+type AlbumNameResult = { status: "valid"; name: string } | { status: "empty" | "tooLong" }
 
 export function parseAlbumName(text: string): AlbumNameResult {
   const name = text.trim().replace(/[\r\n\t]+/g, " ")

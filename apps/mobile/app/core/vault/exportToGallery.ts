@@ -18,7 +18,7 @@ export interface ItemExportResult {
   status: "exported" | "damaged" | "noSpace" | "rejected"
 }
 
-export type GalleryExportResult =
+type GalleryExportResult =
   /** After a cancel, the items that were not reached have no result. */
   { status: "finished"; results: ItemExportResult[] } | { status: "accessDenied" }
 

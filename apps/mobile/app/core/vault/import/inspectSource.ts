@@ -7,7 +7,7 @@ import { getMimeType } from "../../storage/mimeTypes"
 import { GIBIBYTE } from "../../units"
 import { getMediaKind } from "../mediaTypes"
 
-export const MAX_ITEM_BYTES = 2 * GIBIBYTE
+const MAX_ITEM_BYTES = 2 * GIBIBYTE
 const UNKNOWN_MIME_TYPE = "application/octet-stream"
 
 /** A source that passed every check that needs no write. */

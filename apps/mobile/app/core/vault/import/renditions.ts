@@ -14,7 +14,7 @@ const PREVIEW_PIXEL_COUNT = 8_000_000
 const ANIMATED_MIME_TYPES = ["image/gif", "image/webp"]
 
 /** Each field is null when it is not needed, or when the phone cannot decode the file. */
-export interface Renditions {
+interface Renditions {
   thumbnail: RenderedImage | null
   preview: RenderedImage | null
   durationSec: number | null

@@ -1,6 +1,6 @@
-import { isAbortError } from "../../async/abort"
 import type { JobOptions } from "../../async/job"
 import type { VaultContext } from "../../session/context"
+import { isFileIntact } from "../../storage/isFileIntact"
 import { compareContent, type ContentComparison } from "../compareContent"
 import type { VaultItem } from "../tables"
 
@@ -16,7 +16,9 @@ export async function checkOriginal(
   const state = await checkOriginalMetadata(vault, item)
   if (state !== "identical" || item.assetId === null) return state
   // Only iOS yields such copies, and no app can edit an asset there without changing its date.
-  if (item.isPickerCopy && item.assetModifiedAt !== null) return verifyCopy(vault, item, options)
+  if (item.isPickerCopy && item.assetModifiedAt !== null) {
+    return (await isFileIntact(vault, item, options.signal)) ? "identical" : "damaged"
+  }
 
   // An Android app can rewrite a file and keep its date, so the bytes decide.
   const uri = await vault.services.gallery.getAssetUri(item.assetId).catch(() => null)
@@ -35,19 +37,5 @@ export async function checkOriginalMetadata(
     return asset.modifiedAt === assetModifiedAt ? "identical" : "different"
   } catch {
     return "unreadable"
-  }
-}
-
-async function verifyCopy(
-  { files }: VaultContext,
-  item: VaultItem,
-  options: JobOptions<number>,
-): Promise<OriginalState> {
-  try {
-    await files.verifyFile(item, options)
-    return "identical"
-  } catch (error) {
-    if (isAbortError(error)) throw error
-    return "damaged"
   }
 }

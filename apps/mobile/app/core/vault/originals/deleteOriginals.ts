@@ -15,7 +15,7 @@ export interface OriginalResult {
   status: "deleted" | "refused" | "ignored" | Exclude<OriginalState, "identical">
 }
 
-export type DeleteOriginalsResult =
+type DeleteOriginalsResult =
   { status: "finished"; results: OriginalResult[] } | { status: "accessDenied" }
 
 /**

@@ -4,7 +4,7 @@ import { i18n } from "@/i18n/i18n"
 
 import type { FailureReport } from "../actions/FailureSheet"
 
-export interface ImportSummary {
+interface ImportSummary {
   /** Includes the items that were already in the vault. */
   itemIds: string[]
   duplicateCount: number
