@@ -199,6 +199,16 @@ describe("findMissingArchiveId", () => {
     expect(await findMissingArchiveId(vault)).toBe(archiveId)
   })
 
+  it("finds a restored archive that the previous phone has since replaced", async () => {
+    const { device, vault, archiveId } = await createBackedUpFixture()
+    const secondDevice = await createSecondDevice(device)
+    await restoreBackup(secondDevice)
+
+    await uploadBackup(vault)
+
+    expect(await findMissingArchiveId(getOpenVault(secondDevice))).toBe(archiveId)
+  })
+
   it("does not take an unreachable Drive for a missing archive", async () => {
     const { vault, services } = await createBackedUpFixture()
     services.backupProvider.failure = { status: "offline" }

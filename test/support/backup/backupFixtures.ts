@@ -25,7 +25,7 @@ import {
 } from "../TestDevice"
 import { addAlbumWithItems, listAlbumItems } from "../vault/mediaFixtures"
 
-export interface RestoreOptions extends JobOptions {
+interface RestoreOptions extends JobOptions {
   pin?: string
   recoveryKey?: string
   /** The PIN of the open vault that is replaced. */
@@ -67,7 +67,7 @@ export async function uploadBackup(vault: VaultContext, pin = REAL_PIN): Promise
 }
 
 /** Resolves to the next file that is handed to the share sheet, as its recipient would read it. */
-export function receiveSharedFile({ prompts, sharing }: TestServices): Promise<Uint8Array> {
+function receiveSharedFile({ prompts, sharing }: TestServices): Promise<Uint8Array> {
   return new Promise((resolve) =>
     prompts.answerNextPrompt("shareSheet", () => {
       resolve(new Uint8Array(fs.readFileSync(fileURLToPath(sharing.sharedFileUris.at(-1) ?? ""))))

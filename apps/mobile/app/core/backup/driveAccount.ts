@@ -7,7 +7,7 @@ import { BackupError, type BackupFailure, catchBackupFailure } from "./failures"
 import { throwIfAborted } from "../async/abort"
 import type { VaultContext } from "../session/context"
 
-export type ConnectResult = { status: "connected" } | { status: "cancelled" } | BackupFailure
+type ConnectResult = { status: "connected" } | { status: "cancelled" } | BackupFailure
 
 /** Signs this vault in to Google Drive. Other vaults on the phone stay signed out. */
 export function connectDrive(vault: VaultContext): Promise<ConnectResult> {

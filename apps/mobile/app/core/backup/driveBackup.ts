@@ -8,7 +8,7 @@ import type { JobOptions } from "../async/job"
 import { generateId } from "../crypto/primitives"
 import type { VaultContext } from "../session/context"
 
-export type DriveBackupResult = { status: "uploaded"; isPreviousDeleted: boolean } | BackupFailure
+type DriveBackupResult = { status: "uploaded"; isPreviousDeleted: boolean } | BackupFailure
 
 /**
  * Uploads an archive encrypted under `pin`, which the caller has confirmed. The vault's previous
@@ -56,12 +56,14 @@ export function deleteDriveBackup(
 
 /** Returns the id of the recorded backup if the account is reachable and does not hold it. */
 export async function findMissingArchiveId(vault: VaultContext): Promise<string | null> {
-  const { driveBackup } = await getBackupState(vault)
+  const state = await getBackupState(vault)
+  const { driveBackup } = state
   if (!driveBackup) return null
-  const result = await runWithDriveStore(vault, (store) =>
-    store.getLatestArchive(driveBackup.name, vault.signal),
-  )
-  return result === null ? driveBackup.id : null
+  const isPresent = await runWithDriveStore(vault, async (store) => {
+    const archive = await store.getLatestArchive(driveBackup.name, vault.signal)
+    return archive !== null && isOwnArchive(state, archive)
+  })
+  return isPresent === false ? driveBackup.id : null
 }
 
 async function uploadStream(
@@ -82,13 +84,17 @@ async function uploadStream(
   return { ...archive, createdAt }
 }
 
+function isOwnArchive(state: BackupState, { id, name }: StoredArchive): boolean {
+  return name === state.archiveName || id === state.inheritedArchiveId
+}
+
 async function listOwnArchives(
   store: BackupStore,
-  { archiveName, inheritedArchiveId }: BackupState,
+  state: BackupState,
   signal: AbortSignal | undefined,
 ): Promise<StoredArchive[]> {
   const archives = await store.listArchives(signal)
-  return archives.filter(({ id, name }) => name === archiveName || id === inheritedArchiveId)
+  return archives.filter((archive) => isOwnArchive(state, archive))
 }
 
 async function deleteArchives(

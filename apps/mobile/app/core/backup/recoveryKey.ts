@@ -9,7 +9,7 @@ const SECRET_BYTES = 16
 const CHECKSUM_BYTES = 4
 export const RECOVERY_KEY_LENGTH = 32
 
-export type ParsedRecoveryKey =
+type ParsedRecoveryKey =
   | { status: "valid"; recoveryKey: string }
   | { status: "wrongLength"; characterCount: number }
   | { status: "mistyped" }

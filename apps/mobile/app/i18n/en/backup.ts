@@ -6,9 +6,9 @@ export const backup = {
   completed: "Backup complete",
   previousRemains: "Backed up, but the older backup is still there. Your next backup removes it.",
   footnote:
-    "Your backup is encrypted before it leaves this phone. To restore it you’ll need the PIN you use today.",
+    "Your backup is encrypted before it leaves this phone. To restore it you’ll need the PIN it was made with.",
   footnoteWithKey:
-    "Your backup is encrypted before it leaves this phone. To restore it you’ll need the PIN you use today and your recovery key.",
+    "Your backup is encrypted before it leaves this phone. To restore a new one you’ll need the PIN it was made with and your recovery key.",
   status: {
     notConfigured: {
       title: "Keep a copy safe",
@@ -92,9 +92,9 @@ export const backup = {
     },
     display: {
       title: "Write this down",
-      message: "Keep it somewhere away from this phone, on paper or in a password manager.",
+      message: "Keep it off this phone, on paper or in a password manager.",
       savedTitle: "Your recovery key",
-      savedMessage: "New backups need this key as well as your PIN.",
+      savedMessage: "New backups need this key and your PIN.",
       footnote: "When you restore, enter your PIN, then choose “Enter recovery key”.",
       next: "I’ve saved it",
     },

@@ -20,7 +20,7 @@ export type ChosenSources = (
   knownRecoveryKey: string | null
 }
 
-export type ChooseSourcesResult = ChosenSources | { status: "cancelled" } | BackupFailure
+type ChooseSourcesResult = ChosenSources | { status: "cancelled" } | BackupFailure
 
 /** Uses the account of the open `vault`, and signs in when there is none. */
 export async function chooseDriveSources(
