@@ -17,7 +17,7 @@ const secretSchema = z
   .object({ vaultId: z.string(), masterKey: base64Bytes, slotSeed: base64Bytes })
   .nullable()
 
-export type BiometricUnlockResult =
+type BiometricUnlockResult =
   | { status: "accepted"; slot: SlotContent }
   | { status: "disabled" | "pinRequired" }
   | BiometricRefusal

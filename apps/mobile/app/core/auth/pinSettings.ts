@@ -17,7 +17,7 @@ import { commitStagedVault, deleteUnreferencedVaults } from "./vaultDirectories"
 import { throwIfAborted } from "../async/abort"
 import type { VaultContext } from "../session/context"
 
-export type NewPinResult = { status: "accepted" } | { status: "pinInUse" } | PinRefusal
+type NewPinResult = { status: "accepted" } | { status: "pinInUse" } | PinRefusal
 
 /** Encrypts the vault's slot under `newPin`. No media is touched. */
 export function changePin(vault: VaultContext, newPin: string): Promise<NewPinResult> {

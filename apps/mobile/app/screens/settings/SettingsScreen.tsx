@@ -120,7 +120,7 @@ function DataGroup(): ReactElement {
 }
 
 interface RouteRowProps extends RowContentProps {
-  route: keyof SettingsRouteParams | "Backup" | "Export"
+  route: Exclude<keyof SettingsRouteParams, "EnableBiometrics"> | "Backup" | "Export"
   value?: string
 }
 
