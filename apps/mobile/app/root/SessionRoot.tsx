@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from "react"
-import { I18nextProvider } from "react-i18next"
+import { I18nextProvider, useTranslation } from "react-i18next"
+import { ActivityIndicator, StyleSheet } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
@@ -15,6 +16,7 @@ import { i18n } from "@/i18n/i18n"
 import { AppNavigator } from "@/navigators/AppNavigator"
 import { InviteLinkProvider } from "@/screens/chat/invite/InviteLinkProvider"
 import { ErrorScreen } from "@/screens/error/ErrorScreen"
+import { useTheme } from "@/theme/context"
 
 import { AppEffects, VaultEffects } from "./effects"
 import { ErrorBoundary } from "./ErrorBoundary"
@@ -47,7 +49,9 @@ export function SessionRoot({ session }: { session: Session }): ReactElement {
   )
 }
 
-function SessionContent(): ReactElement | null {
+function SessionContent(): ReactElement {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
   const session = useSession()
   const { status, vault } = useStore(session.store)
   const isStarting = status === "starting"
@@ -56,7 +60,15 @@ function SessionContent(): ReactElement | null {
     if (!isStarting) session.device.services.display.hideSplashScreen()
   }, [isStarting, session])
 
-  if (status === "starting") return null
+  // The splash screen hides this at launch. It shows while an emergency clear deletes files.
+  if (status === "starting")
+    return (
+      <ActivityIndicator
+        aria-label={t("common.loading")}
+        color={colors.secondaryText}
+        style={StyleSheet.absoluteFill}
+      />
+    )
   if (status === "storageError")
     return <ErrorScreen isStorageError onRetry={() => void session.loadStorage()} />
   // The key discards every screen, sheet, toast and cached query when the vault locks.
