@@ -95,6 +95,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
+      // A panic shake after typing would otherwise raise the "Undo Typing" alert.
+      UIApplicationSupportsShakeToEdit: false,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: isDevelopmentBuild,

@@ -168,3 +168,7 @@ describe("data protection", () => {
     })
   })
 })
+
+it("leaves the shake gesture to the app on iOS", () => {
+  expect(config.ios.infoPlist.UIApplicationSupportsShakeToEdit).toBe(false)
+})
