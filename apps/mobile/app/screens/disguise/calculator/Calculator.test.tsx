@@ -23,6 +23,14 @@ describe("Calculator", () => {
     expect(getDisplayFontSize()).toBeLessThan(initialFontSize)
   })
 
+  it("shows the running result before =", async () => {
+    await launchDisguise("calculator")
+
+    pressCalculatorKeys("6*7+")
+
+    expect(screen.getByText("= 42")).toBeOnTheScreen()
+  })
+
   it("uses a result from before a relaunch in a new calculation", async () => {
     const device = await launchDisguise("calculator")
     pressCalculatorKeys("6*7=")

@@ -12,6 +12,10 @@ const DIGIT_WIDTH = 0.62
 const SEPARATOR_WIDTH = 0.3
 const LINE_HEIGHT = 1.2
 
+/** Font sizes are shares of the display's width. The longest number fits the main line's minimum. */
+const MAIN_LINE = { color: "primaryText", minFontRatio: 0.088, maxFontRatio: 0.22 } as const
+const SECONDARY_LINE = { color: "secondaryText", minFontRatio: 0.055, maxFontRatio: 0.07 } as const
+
 interface CalculatorDisplayProps {
   state: CalculatorState
   width: number
@@ -20,10 +24,8 @@ interface CalculatorDisplayProps {
 export function CalculatorDisplay({ state, width }: CalculatorDisplayProps): ReactElement {
   const { t } = useTranslation()
   const { outcome } = state
-  const secondaryFontSize = width * 0.075
-  const mainFontSize = width * 0.22
   // Reserving both lines keeps the keys still on a short screen.
-  const minHeight = (secondaryFontSize + mainFontSize) * LINE_HEIGHT
+  const minHeight = (SECONDARY_LINE.maxFontRatio + MAIN_LINE.maxFontRatio) * width * LINE_HEIGHT
 
   function getMainText(): string {
     if (!outcome) return formatExpression(state)
@@ -33,21 +35,9 @@ export function CalculatorDisplay({ state, width }: CalculatorDisplayProps): Rea
 
   return (
     <View style={[styles.display, { minHeight }]}>
-      <DisplayLine
-        text={getSecondaryText(state)}
-        color="secondaryText"
-        width={width}
-        minFontSize={17}
-        maxFontSize={secondaryFontSize}
-      />
+      <DisplayLine text={getSecondaryText(state)} width={width} {...SECONDARY_LINE} />
       <View testID="calculator-display" aria-live="polite">
-        <DisplayLine
-          text={getMainText()}
-          color="primaryText"
-          width={width}
-          minFontSize={24}
-          maxFontSize={mainFontSize}
-        />
+        <DisplayLine text={getMainText()} width={width} {...MAIN_LINE} />
       </View>
     </View>
   )
@@ -65,8 +55,8 @@ interface DisplayLineProps {
   text: string
   color: PaletteColor
   width: number
-  minFontSize: number
-  maxFontSize: number
+  minFontRatio: number
+  maxFontRatio: number
 }
 
 /** Shrinks to fit, then scrolls. `adjustsFontSizeToFit` would cut off the newest digits instead. */
@@ -74,13 +64,13 @@ function DisplayLine({
   text,
   color,
   width,
-  minFontSize,
-  maxFontSize,
+  minFontRatio,
+  maxFontRatio,
 }: DisplayLineProps): ReactElement {
   const scrollView = useRef<ScrollView>(null)
   const digitCount = text.replace(/[ ,.]/g, "").length
   const relativeWidth = digitCount * DIGIT_WIDTH + (text.length - digitCount) * SEPARATOR_WIDTH
-  const fontSize = Math.max(minFontSize, Math.min(maxFontSize, width / relativeWidth))
+  const fontSize = width * Math.max(minFontRatio, Math.min(maxFontRatio, 1 / relativeWidth))
 
   return (
     <ScrollView

@@ -1,5 +1,5 @@
 import Trash2 from "lucide-react-native/icons/trash-2"
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native"
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable"
 
@@ -9,27 +9,29 @@ import { usePalette, usePaletteStyles } from "../usePalette"
 const DELETE_DISTANCE = 110
 
 interface SwipeToDeleteProps {
-  recordId: string
   style: StyleProp<ViewStyle>
   onDelete: () => void
-  children: ReactNode
+  onPress: () => void
+  /** `handlePress` calls `onPress` unless the row is sliding away. */
+  children: (handlePress: () => void) => ReactNode
 }
 
-/** A shortcut for a list row. The row's editor has the same action as a button. */
+/** Needs its record's id as `key`, or a recycled row keeps the offset of a deleted one. */
 export function SwipeToDelete({
-  recordId,
   style,
   onDelete,
+  onPress,
   children,
 }: SwipeToDeleteProps): ReactElement {
   const styles = usePaletteStyles(createStyles)
   const palette = usePalette()
+  const [isSwiping, setSwiping] = useState(false)
 
   return (
     <Swipeable
-      // A recycled row must not inherit the offset of the one that was swiped away.
-      key={recordId}
       rightThreshold={DELETE_DISTANCE}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableWillClose={() => setSwiping(false)}
       onSwipeableOpen={onDelete}
       containerStyle={style}
       childrenContainerStyle={styles.row}
@@ -39,7 +41,9 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      {children}
+      {children(() => {
+        if (!isSwiping) onPress()
+      })}
     </Swipeable>
   )
 }

@@ -19,22 +19,24 @@ export function NoteCard({ note, nowMs, onPress, onDelete }: NoteCardProps): Rea
   const { heading, preview } = summarizeNote(note)
 
   return (
-    <SwipeToDelete recordId={note.id} onDelete={onDelete} style={styles.card}>
-      <SystemPressable onPress={onPress} style={styles.content}>
-        <View style={styles.header}>
-          <SystemText variant="headline" numberOfLines={1} style={styles.heading}>
-            {heading}
-          </SystemText>
-          <SystemText variant="caption" color="secondaryText">
-            {formatTimeOrDay(note.updatedAt, nowMs)}
-          </SystemText>
-        </View>
-        {preview !== "" && (
-          <SystemText variant="subhead" color="secondaryText" numberOfLines={2}>
-            {preview}
-          </SystemText>
-        )}
-      </SystemPressable>
+    <SwipeToDelete key={note.id} onPress={onPress} onDelete={onDelete} style={styles.card}>
+      {(handlePress) => (
+        <SystemPressable onPress={handlePress} style={styles.content}>
+          <View style={styles.header}>
+            <SystemText variant="headline" numberOfLines={1} style={styles.heading}>
+              {heading}
+            </SystemText>
+            <SystemText variant="caption" color="secondaryText">
+              {formatTimeOrDay(note.updatedAt, nowMs)}
+            </SystemText>
+          </View>
+          {preview !== "" && (
+            <SystemText variant="subhead" color="secondaryText" numberOfLines={2}>
+              {preview}
+            </SystemText>
+          )}
+        </SystemPressable>
+      )}
     </SwipeToDelete>
   )
 }

@@ -48,43 +48,49 @@ export function ReminderRow({
 
   return (
     <SwipeToDelete
-      recordId={reminder.id}
+      key={reminder.id}
+      onPress={onPress}
       onDelete={onDelete}
       style={[styles.card, isFirst && styles.first, isLast && styles.last]}
     >
-      <View style={styles.row}>
-        <SystemIconButton
-          role="checkbox"
-          aria-checked={isCompleted}
-          label={title}
-          icon={isCompleted ? CircleCheck : Circle}
-          color={isCompleted ? "tint" : "secondaryText"}
-          onPress={toggleCompletion}
-          style={styles.checkbox}
-        />
-        <SystemPressable onPress={onPress} style={[styles.content, !isLast && styles.divider]}>
-          <SystemText
-            color={isCompleted ? "secondaryText" : "primaryText"}
-            numberOfLines={3}
-            style={isCompleted && styles.completedTitle}
+      {(handlePress) => (
+        <View style={styles.row}>
+          <SystemIconButton
+            role="checkbox"
+            aria-checked={isCompleted}
+            label={title}
+            icon={isCompleted ? CircleCheck : Circle}
+            color={isCompleted ? "tint" : "secondaryText"}
+            onPress={toggleCompletion}
+            style={styles.checkbox}
+          />
+          <SystemPressable
+            onPress={handlePress}
+            style={[styles.content, !isLast && styles.divider]}
           >
-            {title}
-          </SystemText>
-          {details !== "" && (
-            <SystemText variant="caption" color="secondaryText" numberOfLines={2}>
-              {details}
-            </SystemText>
-          )}
-          {deadline !== null && (
             <SystemText
-              variant="caption"
-              color={group.name === "overdue" ? "danger" : "secondaryText"}
+              color={isCompleted ? "secondaryText" : "primaryText"}
+              numberOfLines={3}
+              style={isCompleted && styles.completedTitle}
             >
-              {deadline}
+              {title}
             </SystemText>
-          )}
-        </SystemPressable>
-      </View>
+            {details !== "" && (
+              <SystemText variant="caption" color="secondaryText" numberOfLines={2}>
+                {details}
+              </SystemText>
+            )}
+            {deadline !== null && (
+              <SystemText
+                variant="caption"
+                color={group.name === "overdue" ? "danger" : "secondaryText"}
+              >
+                {deadline}
+              </SystemText>
+            )}
+          </SystemPressable>
+        </View>
+      )}
     </SwipeToDelete>
   )
 }

@@ -32,9 +32,9 @@ export function SketchEditor({
   const { clock } = useServices()
   const [brush, setBrush] = useState(INITIAL_BRUSH)
   const [canvasSize, setCanvasSize] = useState<Size>(useWindowDimensions())
-  const [initialSketch] = useState(sketches.findRecord(sketchId))
-  const pageSize = fitPage(initialSketch?.pageSize ?? canvasSize, canvasSize)
-  const history = useUndoHistory(initialSketch?.strokes ?? [], (strokes) =>
+  const savedSketch = sketches.findRecord(sketchId)
+  const pageSize = fitPage(savedSketch?.pageSize ?? canvasSize, canvasSize)
+  const history = useUndoHistory(savedSketch?.strokes ?? [], (strokes) =>
     sketches.saveRecord({ id: sketchId, strokes, pageSize, updatedAt: clock.getCurrentTimeMs() }),
   )
 
