@@ -1,7 +1,6 @@
 import type { ReactElement, Ref } from "react"
 import {
   type AccessibilityProps,
-  Keyboard,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -55,7 +54,6 @@ export function MessageBubble({ isGroupStart, ref, ...props }: MessageBubbleProp
       ref={ref}
       {...(message.attachment ? { accessible: false } : accessibility)}
       delayLongPress={LONG_PRESS_MS}
-      onPress={() => Keyboard.dismiss()}
       onLongPress={onLongPress}
       style={[
         styles.bubble,
