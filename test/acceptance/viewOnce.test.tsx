@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 
+import { openViewOnce } from "@/core/chat/messages/viewOnce"
 import type { PreparedAttachment } from "@/core/chat/types"
 import {
   isImageRendered,
@@ -11,7 +12,6 @@ import { PHOTO_FILE } from "@test/support/attachments/draftFixtures"
 import type { ChatDevice } from "@test/support/chat/ChatDevice"
 import { openMessageMenu, renderConversation, findMessage } from "@test/support/chat/chatScreens"
 import { waitUntilSettled } from "@test/support/chat/createChatPair"
-import { listTemporaryFiles } from "@test/support/vault/mediaFixtures"
 import {
   navigateToRoute,
   pressButton,
@@ -19,8 +19,8 @@ import {
   unlockWithPin,
 } from "@test/support/interactions"
 import { launchApp } from "@test/support/renderApp"
+import { listTemporaryFiles } from "@test/support/vault/mediaFixtures"
 import { waitUntil } from "@test/support/waitUntil"
-import { openViewOnce } from "@/core/chat/messages/viewOnce"
 
 const CAPTION = "Just for you"
 const TAP_TO_VIEW = /Tap to view/

@@ -12,7 +12,7 @@ interface PreviewOptions {
   isViewOnce?: boolean
 }
 
-export function getSendPreview({ page }: BrowserDevice): Locator {
+function getSendPreview({ page }: BrowserDevice): Locator {
   return page.getByRole("dialog", { name: /^Send to/, includeHidden: true })
 }
 

@@ -1,4 +1,4 @@
-export interface RecordingStatus {
+interface RecordingStatus {
   durationMs: number
   /** The input level in dBFS: 0 is the loudest, and silence is far below -50. */
   levelDb: number

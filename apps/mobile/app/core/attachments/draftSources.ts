@@ -15,7 +15,7 @@ export interface DraftSource extends TemporaryFile {
   isVideo: boolean
 }
 
-export interface GifPage {
+interface GifPage {
   assets: GalleryAsset[]
   nextOffset: number | null
 }

@@ -3,7 +3,7 @@ import type { MessageKey } from "../chat/types"
 import { runInBackground } from "../session/backgroundTask"
 import type { VaultContext } from "../session/context"
 
-export type ProtectedViewingResult = OpenViewOnceResult | { status: "unprotected" }
+type ProtectedViewingResult = OpenViewOnceResult | { status: "unprotected" }
 
 /**
  * Opens a view-once item only once screen capture is blocked; otherwise the item stays unopened.

@@ -21,8 +21,7 @@ export const attachments = {
     },
     denied: {
       title: "Allow access to photos",
-      message:
-        "Alcove needs it to find the GIFs in your gallery. You can also choose one from Files.",
+      message: "Alcove needs it to find the GIFs in your gallery. Or choose one from Files.",
     },
     allowMore: "Allow more photos",
   },

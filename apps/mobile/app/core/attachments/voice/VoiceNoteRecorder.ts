@@ -25,7 +25,7 @@ export interface RecorderState {
   levels: number[]
 }
 
-export interface StartRecordingResult {
+interface StartRecordingResult {
   status: "started" | "denied" | "unavailable"
 }
 
