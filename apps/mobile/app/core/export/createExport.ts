@@ -62,6 +62,7 @@ export async function createExport(
     await vault.files.runWithDeletionSuspended(() =>
       writeFileChunks(fileSystem, file.uri, chunks, { signal, onProgress: reportProgress }),
     )
+    throwIfAborted(signal)
     throwIfAborted(vault.signal)
     return { status: "created", archive: { file, sizeBytes, damagedPaths: job.damagedPaths } }
   } catch (error) {

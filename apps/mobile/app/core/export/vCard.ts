@@ -119,12 +119,16 @@ function formatDate({ year, month, day }: ContactDate): string {
 }
 
 function joinComponents(components: string[]): string {
-  return components.map(escapeText).join(";")
+  return components.map((component) => escapeText(component).replaceAll(";", "\\;")).join(";")
 }
 
+/**
+ * A semicolon separates only the components of N, ORG and ADR. RFC 2426 escapes it everywhere, but
+ * readers built on ical.js, such as Thunderbird, then show the backslash.
+ */
 function escapeText(text: string): string {
   return text
-    .replace(/[\\,;]/g, "\\$&")
+    .replace(/[\\,]/g, "\\$&")
     .replace(/\r\n|[\r\n\u0085\u2028\u2029]/g, "\\n")
     .replace(/(?!\t)\p{Cc}/gu, "")
 }

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 import { REAL_PIN } from "@dev/testPins"
 import { addHiddenContact } from "@test/support/contacts/contactFixtures"
 import { readZip } from "@test/support/contacts/exportFixtures"
+import type { TestServices } from "@test/support/createTestServices"
 import { enterPin, navigateToRoute, pressButton, pressControl } from "@test/support/interactions"
 import { renderSession } from "@test/support/renderApp"
 import { corruptFile } from "@test/support/storedContent"
@@ -30,6 +31,16 @@ async function shareExport() {
   await startExport()
   await pressButton("Save or share")
   await screen.findByText("Check that it arrived")
+}
+
+/** Returns a function that lets the export continue. */
+function stallSpaceCheck({ fileSystem }: TestServices) {
+  let resumeExport = () => {}
+  const availableBytes = new Promise<number>((resolve) => {
+    resumeExport = () => resolve(fileSystem.availableBytes)
+  })
+  jest.spyOn(fileSystem, "getAvailableBytes").mockReturnValue(availableBytes)
+  return resumeExport
 }
 
 describe("ExportScreen", () => {
@@ -74,6 +85,18 @@ describe("ExportScreen", () => {
     await startExport()
 
     expect(await screen.findByText(/^Free up 200 MB/)).toBeOnTheScreen()
+  })
+
+  it("returns to the selection after Cancel", async () => {
+    const { services } = await openExport()
+    const resumeExport = stallSpaceCheck(services)
+    await startExport()
+
+    await pressButton("Cancel")
+    resumeExport()
+
+    expect(await screen.findByRole("button", { name: /^Export about/ })).toBeOnTheScreen()
+    expect(listTemporaryFiles(services)).toEqual([])
   })
 
   it("names a damaged file before the zip is shared", async () => {

@@ -20,6 +20,12 @@ import {
 import { formatBytes } from "@/i18n/formatQuantity"
 import { i18n } from "@/i18n/i18n"
 
+const COUNT_KEYS = {
+  items: "vault.itemCount",
+  contacts: "settings.content.contacts",
+  chats: "settings.content.chats",
+} as const
+
 interface ChoicesProps {
   inventory: ExportInventory
   selection: ExportSelection
@@ -131,12 +137,8 @@ function ContactAndChatChoices({
   )
 }
 
-function describeTotals(
-  kind: "items" | "contacts" | "chats",
-  count: number,
-  sizeBytes: number,
-): string {
-  const content = i18n.t(`settings.content.${kind}`, { count })
+function describeTotals(kind: keyof typeof COUNT_KEYS, count: number, sizeBytes: number): string {
+  const content = i18n.t(COUNT_KEYS[kind], { count })
   return sizeBytes > 0
     ? i18n.t("dataExport.summary", { content, size: formatBytes(sizeBytes) })
     : content
