@@ -1,7 +1,7 @@
 export const backup = {
   title: "Backup",
   backUpNow: "Back up now",
-  pinReason: "Your backup will be locked with this PIN.",
+  pinReason: "This PIN will lock your backup.",
   dateAndSize: "{{date}} · {{size}}",
   completed: "Backup complete",
   previousRemains: "Backed up, but the older backup is still there. Your next backup removes it.",

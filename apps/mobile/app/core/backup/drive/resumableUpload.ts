@@ -2,7 +2,6 @@ import type { ArchiveUpload, StoredArchive } from "@/services/backupProvider"
 
 import { type DriveClient, driveFileSchema, FILE_FIELDS, TRANSFER_TIMEOUT_MS } from "./DriveClient"
 import { parseResponse } from "./googleRequest"
-import { createByteSource } from "../../crypto/byteStream"
 import { MEBIBYTE } from "../../units"
 import { BackupError } from "../failures"
 
@@ -34,19 +33,45 @@ export async function runResumableUpload(
   signal: AbortSignal | undefined,
 ): Promise<StoredArchive> {
   const session = await createSession(client, upload, signal)
-  const source = createByteSource(upload.chunks)
-  let part = { offset: 0, bytes: await source.read(UPLOAD_PART_BYTES) }
+  const parts = splitIntoParts(upload.chunks)
+  let part = await parts.next()
 
-  while (part.bytes.length > 0) {
-    const [{ storedBytes, archive }, nextBytes] = await Promise.all([
-      uploadPart(session, part),
-      source.read(UPLOAD_PART_BYTES),
-    ])
-    upload.onProgress?.(storedBytes)
-    if (archive) return archive
-    part = { offset: part.offset + part.bytes.length, bytes: nextBytes }
+  while (!part.done) {
+    const [status, nextPart] = await Promise.all([uploadPart(session, part.value), parts.next()])
+    upload.onProgress?.(status.storedBytes)
+    if (status.archive) return status.archive
+    part = nextPart
   }
-  throw new RangeError(`chunks ended at ${part.offset} bytes, before sizeBytes=${upload.sizeBytes}`)
+  throw new RangeError(`chunks ended before sizeBytes=${upload.sizeBytes}`)
+}
+
+/**
+ * Fills two buffers in turn, which costs much less than allocating one for each part. A part is
+ * therefore valid only until the part after the next is requested.
+ */
+async function* splitIntoParts(
+  chunks: AsyncIterable<Uint8Array>,
+): AsyncGenerator<UploadPart, void> {
+  let buffer = new Uint8Array(UPLOAD_PART_BYTES)
+  let otherBuffer = new Uint8Array(UPLOAD_PART_BYTES)
+  let offset = 0
+  let filledBytes = 0
+
+  for await (let chunk of chunks) {
+    while (chunk.length > 0) {
+      const prefix = chunk.subarray(0, UPLOAD_PART_BYTES - filledBytes)
+      buffer.set(prefix, filledBytes)
+      filledBytes += prefix.length
+      chunk = chunk.subarray(prefix.length)
+      if (filledBytes < UPLOAD_PART_BYTES) break
+
+      yield { offset, bytes: buffer }
+      ;[buffer, otherBuffer] = [otherBuffer, buffer]
+      offset += UPLOAD_PART_BYTES
+      filledBytes = 0
+    }
+  }
+  if (filledBytes > 0) yield { offset, bytes: buffer.subarray(0, filledBytes) }
 }
 
 async function createSession(
