@@ -7,6 +7,7 @@ const sharedConfig = {
     "^@/(.*)$": "<rootDir>/apps/mobile/app/$1",
     "^@(dev|test)/(.*)$": "<rootDir>/$1/$2",
   },
+  setupFilesAfterEnv: ["<rootDir>/test/support/setupCleanup.ts"],
   modulePathIgnorePatterns: ["<rootDir>/.data", "<rootDir>/apps/[^/]+/dist"],
 }
 
@@ -32,7 +33,10 @@ module.exports = {
       ...sharedConfig,
       displayName: "native",
       preset: "jest-expo/ios",
-      setupFilesAfterEnv: ["<rootDir>/test/support/setupNativeTests.ts"],
+      setupFilesAfterEnv: [
+        "<rootDir>/test/support/setupNativeTests.ts",
+        ...sharedConfig.setupFilesAfterEnv,
+      ],
       testMatch: ["<rootDir>/**/*.test.tsx"],
       transform: {
         "\\.m?[jt]sx?$": [

@@ -28,6 +28,7 @@ export type AssetOptions = Partial<GalleryAsset> & { bytes?: Uint8Array }
 
 export class FakeGallery implements Gallery {
   pickerReturnsAssetIds = false
+  storesEditHistory = false
   isAccessLimited = false
   /** Makes deletion report success and do nothing, as some phones do. */
   isDeletionIgnored = false

@@ -27,6 +27,8 @@ export function createDeviceActions(
 
   async function loadSampleVault(): Promise<void> {
     await uninstallApp()
+    // Covers the running app, without locking the vault that is being filled.
+    services.appLifecycle.setState("inactive")
     await createSampleVault(services)
   }
 

@@ -20,7 +20,6 @@ type SampleServices = Services & { gallery: FakeGallery; addressBook: FakeAddres
 /** Sets a fresh install up through the app's own functions, with albums, contacts and a decoy. */
 export async function createSampleVault(services: SampleServices): Promise<void> {
   const session = new Session(services)
-  services.appLifecycle.setState("inactive")
   const result = await session.createVault(REAL_PIN)
   if (result.status !== "accepted") throw new Error(`createVault returned status=${result.status}`)
 

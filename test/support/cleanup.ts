@@ -8,5 +8,3 @@ export function registerCleanup(cleanup: () => unknown): void {
 export async function runCleanups(): Promise<void> {
   for (const cleanup of cleanups.splice(0).reverse()) await cleanup()
 }
-
-afterEach(runCleanups)

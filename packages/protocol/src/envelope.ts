@@ -31,4 +31,3 @@ export const typingEnvelopeSchema = queuedEnvelopeSchema.extend({
 export type TypingEnvelope = z.infer<typeof typingEnvelopeSchema>
 
 export type RelayEnvelope = QueuedEnvelope | TypingEnvelope
-export type EnvelopeKind = RelayEnvelope["kind"]

@@ -1,6 +1,6 @@
 import { z } from "zod"
 
-export const INVITE_ID_BYTES = 32
+const INVITE_ID_BYTES = 32
 export const REGISTRATION_SECRET_BYTES = 32
 const TOKEN_BYTES = 32
 

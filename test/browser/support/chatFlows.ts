@@ -23,7 +23,7 @@ export async function openChatPair(
 }
 
 /** Starts at any tab, and leaves the new code on screen. */
-export async function createInviteCode(device: BrowserDevice, ownName: string): Promise<string> {
+async function createInviteCode(device: BrowserDevice, ownName: string): Promise<string> {
   await device.selectTab("Chats")
   await device.pressButton("Invite")
   await device.page.getByLabel("Your name (optional)").fill(ownName)
@@ -33,7 +33,7 @@ export async function createInviteCode(device: BrowserDevice, ownName: string): 
 }
 
 /** Starts at any tab. */
-export async function enterCode(device: BrowserDevice, code: string, ownName: string) {
+async function enterCode(device: BrowserDevice, code: string, ownName: string) {
   await device.selectTab("Chats")
   await device.pressButton("Enter code")
   await device.page.getByLabel("Invite code").fill(code)

@@ -20,7 +20,7 @@ export async function selectOption({ page }: BrowserDevice, name: string): Promi
   await page.getByRole("radio", { name }).click()
 }
 
-export async function longPressTitle(device: BrowserDevice, name: string): Promise<void> {
+async function longPressTitle(device: BrowserDevice, name: string): Promise<void> {
   await device.longPress(device.page.getByRole("heading", { name, exact: true }))
 }
 

@@ -1,9 +1,8 @@
+import ICAL from "ical.js"
 import { once } from "node:events"
 import { buffer } from "node:stream/consumers"
 import { fileURLToPath } from "node:url"
 import { promisify } from "node:util"
-
-import ICAL from "ical.js"
 import yauzl from "yauzl"
 
 import type { JobOptions } from "@/core/async/job"

@@ -42,6 +42,7 @@ const EXTRA_CONTENT_SUBTYPES = [
 
 export const nativeGallery: Gallery = {
   pickerReturnsAssetIds: IS_IOS,
+  storesEditHistory: IS_IOS,
 
   getAccess: async () => convertPermission(await getPermissionsAsync(false, MEDIA_KINDS)),
   requestAccess: async () => convertPermission(await requestPermissionsAsync(false, MEDIA_KINDS)),

@@ -33,6 +33,8 @@ export interface PickedMedia extends PickedFile {
 export interface Gallery {
   /** False on Android, where an original chosen in the system picker can never be deleted. */
   readonly pickerReturnsAssetIds: boolean
+  /** True on iOS, where an edited asset has two versions and nothing says which assets are edited. */
+  readonly storesEditHistory: boolean
 
   /** Never prompts. Access that has not been requested yet is `denied`. */
   getAccess(): Promise<GalleryAccess>

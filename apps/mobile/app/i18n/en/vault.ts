@@ -120,6 +120,8 @@ export const vault = {
     },
     duplicates_one: "1 was already in your vault, so it wasn’t added twice",
     duplicates_other: "{{count, number}} were already in your vault, so they weren’t added twice",
+    editHistory:
+      "Anything you’ve edited is kept in one version. Its edit history goes with the original.",
     extraContent_one:
       "1 is a Live Photo or has a camera effect. Its motion or effect settings aren’t in the vault, and are lost with the original.",
     extraContent_other:

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { SECOND_MS } from "@/core/units"
+import { REAL_PIN } from "@dev/testPins"
 import type { TestServices } from "@test/support/createTestServices"
 import { enterPin, pressButton } from "@test/support/interactions"
-import { REAL_PIN } from "@dev/testPins"
 import { listTemporaryFiles } from "@test/support/vault/mediaFixtures"
 import { chooseAddSource, renderEmptyVault } from "@test/support/vault/vaultInteractions"
 

@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native"
 import CopyCheck from "lucide-react-native/icons/copy-check"
+import History from "lucide-react-native/icons/history"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactElement } from "react"
@@ -10,6 +11,7 @@ import { Button } from "@/components/Button"
 import { Sheet } from "@/components/overlays/Sheet"
 import { Text } from "@/components/Text"
 import type { OriginalsSummary } from "@/core/vault/originals/remainingOriginals"
+import { useServices } from "@/hooks/useSession"
 import { useStyles, useTheme } from "@/theme/context"
 import type { ColorName } from "@/theme/palette"
 import type { Theme } from "@/theme/theme"
@@ -36,6 +38,7 @@ export function ConsentSheet({
   onUntrack,
 }: ConsentSheetProps): ReactElement {
   const { t } = useTranslation()
+  const { gallery } = useServices()
   const { trigger, originals, duplicateCount } = request
   const count = originals.itemIds.length
   const footer = (
@@ -70,6 +73,11 @@ export function ConsentSheet({
       <Remark icon={ShieldCheck} color="success">
         {t(`vault.originals.verified.${trigger}`)}
       </Remark>
+      {gallery.storesEditHistory && (
+        <Remark icon={History} color="secondaryText">
+          {t("vault.originals.editHistory")}
+        </Remark>
+      )}
       {duplicateCount > 0 && (
         <Remark icon={CopyCheck} color="secondaryText">
           {t("vault.originals.duplicates", { count: duplicateCount })}
