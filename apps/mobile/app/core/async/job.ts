@@ -1,7 +1,10 @@
 import { throwIfAborted } from "./abort"
 
-/** Two frames: long enough to keep throughput, short enough for Cancel and Lock to respond. */
-const TIME_SLICE_MS = 32
+/** Long enough to keep throughput, and short enough that Cancel and Lock feel immediate. */
+const TIME_SLICE_MS = 50
+
+/** Shared, because there is one event loop: a nested loop need not yield right after another did. */
+let lastYieldMs = 0
 
 export interface ByteProgress {
   completedBytes: number
@@ -22,13 +25,13 @@ export async function* iterateInTimeSlices<Value>(
   values: AsyncIterable<Value> | Iterable<Value>,
   signal?: AbortSignal,
 ): AsyncGenerator<Value> {
-  let sliceStartMs = performance.now()
+  const startMs = performance.now()
   for await (const value of values) {
     throwIfAborted(signal)
     yield value
-    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+    if (performance.now() - Math.max(startMs, lastYieldMs) >= TIME_SLICE_MS) {
       await new Promise((resolve) => setTimeout(resolve, 0))
-      sliceStartMs = performance.now()
+      lastYieldMs = performance.now()
     }
     throwIfAborted(signal)
   }
