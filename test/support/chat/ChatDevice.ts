@@ -1,3 +1,4 @@
+import assert from "node:assert"
 import { randomBytes } from "node:crypto"
 
 import { getChatContact, getSafetyNumber } from "@/core/chat/contacts/contactQueries"
@@ -115,7 +116,7 @@ export class ChatDevice {
   }
 
   waitForConnection(state: ConnectionState): Promise<void> {
-    return waitUntil(() => expect(this.vault.chat.connectionStore.getState()).toBe(state))
+    return waitUntil(() => assert.equal(this.vault.chat.connectionStore.getState(), state))
   }
 
   waitForMessage(id: string, expected: object = {}): Promise<void> {

@@ -1,4 +1,5 @@
 import { ne } from "drizzle-orm"
+import assert from "node:assert"
 
 import { listChatSummaries } from "@/core/chat/contacts/contactQueries"
 import { createInvite } from "@/core/chat/invites/invites"
@@ -80,9 +81,12 @@ export async function assertSettled({ relay, alice, bob }: ChatPair): Promise<vo
       .select({ type: outbox.type, state: outbox.state })
       .from(outbox)
       .where(ne(outbox.state, "failed"))
-    expect(unconfirmedRows).toEqual([])
+    assert.equal(unconfirmedRows.length, 0, JSON.stringify(unconfirmedRows))
   }
-  expect(relay.listQueuedEnvelopes().map(({ kind }) => kind)).toEqual([])
+  assert.deepEqual(
+    relay.listQueuedEnvelopes().map(({ kind }) => kind),
+    [],
+  )
 }
 
 /** Sends one text in each direction, one after the other, and waits for both receipts. */
