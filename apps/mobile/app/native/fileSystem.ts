@@ -69,7 +69,8 @@ async function listDirectory(uri: string): Promise<string[]> {
 }
 
 async function deleteEntry(uri: string): Promise<void> {
-  const directory = new Directory(uri)
-  const entry = directory.exists ? directory : new File(uri)
-  if (entry.exists) entry.delete()
+  // `Directory.delete` is synchronous, and a vault can hold tens of thousands of files.
+  if (new Directory(uri).exists) return AlcoveSystem.deleteDirectory(uri)
+  const file = new File(uri)
+  if (file.exists) file.delete()
 }
