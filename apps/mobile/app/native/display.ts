@@ -10,14 +10,23 @@ import {
 import { hide as hideSplashScreen } from "expo-splash-screen"
 import { Platform } from "react-native"
 
+import { waitForPaint } from "@/hooks/waitForPaint"
 import type { Display } from "@/services/display"
 
 const FULL_BLUR_INTENSITY = 1
 
+let isBlockRequested = false
+
 export const nativeDisplay: Display = {
   hideSplashScreen,
 
-  setCaptureBlocked: (isBlocked) => (isBlocked ? blockCapture() : allowCapture()),
+  async setCaptureBlocked(isBlocked) {
+    isBlockRequested = isBlocked
+    if (isBlocked) return blockCapture()
+    // A paused Android activity mounts no views, so after a panic shake it may still show the vault.
+    await waitForPaint()
+    if (!isBlockRequested) await allowCapture()
+  },
 
   async acquireWakeLock() {
     const tag = randomUUID()
