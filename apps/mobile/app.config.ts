@@ -22,6 +22,15 @@ const launcherIcons = [
   { name: "sketch", label: "Sketch pad" },
 ]
 
+/** Android would load these through the cache directory, which the app empties during launch. */
+const androidFonts = [
+  "@expo-google-fonts/plus-jakarta-sans/500Medium/PlusJakartaSans_500Medium.ttf",
+  "@expo-google-fonts/plus-jakarta-sans/600SemiBold/PlusJakartaSans_600SemiBold.ttf",
+  "@expo-google-fonts/plus-jakarta-sans/700Bold/PlusJakartaSans_700Bold.ttf",
+  "@expo-google-fonts/space-grotesk/500Medium/SpaceGrotesk_500Medium.ttf",
+  "@expo-google-fonts/space-grotesk/600SemiBold/SpaceGrotesk_600SemiBold.ttf",
+]
+
 const photosPermission =
   "Alcove reads the photos and videos that you choose to hide or send, and deletes originals only when you agree."
 const savePhotosPermission = "Alcove saves the photos and videos that you unhide to your library."
@@ -124,6 +133,7 @@ const config: ExpoConfig = {
     "expo-background-task",
     ["expo-contacts", { contactsPermission }],
     ["expo-dev-client", { addGeneratedScheme: isDevelopmentBuild }],
+    ["expo-font", { android: { fonts: androidFonts } }],
     ["expo-image-picker", { photosPermission, microphonePermission, cameraPermission: false }],
     ["expo-local-authentication", { faceIDPermission }],
     [
