@@ -28,6 +28,8 @@ export const nativeNotifications: Notifications = {
   },
 
   async showNewMessage() {
+    // A restored vault can have notifications on without `requestAccess` having run on this phone.
+    if (Platform.OS === "android") await createChannel()
     await scheduleNotificationAsync({
       identifier: NOTIFICATION_ID,
       content: { title: i18n.t("notifications.newMessage"), sound: true },
