@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react"
 
 import type { ByteProgress, JobOptions } from "@/core/async/job"
+import type { ReleaseWakeLock } from "@/services/display"
 
 import { useServices } from "./useSession"
 
@@ -35,12 +36,13 @@ export function useJob<Progress = ByteProgress>(): Job<Progress> {
         setState({ progress })
       }
 
-      const releaseWakeLock = await display.acquireWakeLock()
+      let releaseWakeLock: ReleaseWakeLock | undefined
       setState({ progress: null })
       try {
+        releaseWakeLock = await display.acquireWakeLock()
         return await operation({ signal: controller.signal, onProgress: reportProgress })
       } finally {
-        releaseWakeLock()
+        releaseWakeLock?.()
         setState(null)
       }
     },
