@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react"
+import { useEffect, useEffectEvent, useState } from "react"
 
 import { runInBackground } from "@/core/session/backgroundTask"
 import type { FileReference } from "@/core/storage/FileStore"
@@ -30,10 +30,13 @@ export function useDecryptedFile({
 }: EncryptedMediaFile): DecryptionState {
   const vault = useVault()
   const [state, setState] = useState(INITIAL_STATE)
+  // Each reload of a message holds the same key in a new array, which must not restart playback.
+  const getKey = useEffectEvent(() => key)
 
   useEffect(() => {
     const controller = new AbortController()
     const { signal } = controller
+    const reference = { fileId, key: getKey() }
     let percent = 0
 
     function publishState(nextState: DecryptionState): void {
@@ -50,7 +53,7 @@ export function useDecryptedFile({
       const missingBytes = await computeMissingBytes(vault.services.fileSystem, sizeBytes)
       if (missingBytes > 0) return publishState({ status: "noSpace", missingBytes })
       const options = { signal, onProgress: reportProgress }
-      const file = await vault.files.decryptToTemporaryFile({ fileId, key }, fileName, options)
+      const file = await vault.files.decryptToTemporaryFile(reference, fileName, options)
       publishState({ status: "ready", uri: file.uri })
       return file
     }
@@ -64,7 +67,7 @@ export function useDecryptedFile({
         decryption.then((file) => file?.deleteFile()),
       )
     }
-  }, [fileId, fileName, key, sizeBytes, vault])
+  }, [fileId, fileName, sizeBytes, vault])
 
   return state
 }
