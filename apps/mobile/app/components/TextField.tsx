@@ -13,7 +13,7 @@ interface TextFieldProps extends TextInputProps {
   error?: string | null
 }
 
-/** A themed input that asks the keyboard and autofill not to remember what is typed. */
+/** A themed input that asks the keyboard and autofill not to store what is typed. */
 export function PrivateTextInput({
   style,
   ...props

@@ -24,7 +24,7 @@ export function usePinInput(onSubmit: SubmitPin): PinInput {
   const services = useServices()
   const { appLifecycle, haptics } = services
   const [pin, setPin] = useState("")
-  // A refused PIN is forgotten at once; its dots stay until the next key.
+  // A refused PIN is cleared at once; its dots stay until the next key.
   const [refusal, setRefusal] = useState<{ message: string; digitCount: number } | null>(null)
 
   // A screen recording would show which keys are pressed.
