@@ -54,6 +54,19 @@ test("missing keys", async ({ device }) => {
   await captureWithText(device, "Erase everything", "unlock/keys-missing-reset")
 })
 
+test("corrupt database", async ({ device }) => {
+  await device.completeOnboarding()
+  await device.pressButton("Lock")
+  await device.runOnDevice(({ services }) => {
+    services.databaseDriver.openConnection = () =>
+      Promise.reject(new Error("file is not a database"))
+  })
+  await device.enterPin(REAL_PIN, "Unlock")
+  await captureWithText(device, "Erase this vault", "unlock/corrupt-database")
+  await device.pressButton("Erase this vault")
+  await captureWithText(device, /^Erased/, "unlock/corrupt-database-erased")
+})
+
 test("settings", async ({ device }) => {
   await openSettings(device)
   await captureWithText(device, "Fingerprint", "settings/top")

@@ -1,9 +1,10 @@
 import fs from "node:fs"
+import { fileURLToPath } from "node:url"
 
 import { setDecoyPin } from "@/core/auth/pinSettings"
 import { readSlotList } from "@/core/auth/slotStorage"
 import type { VaultContext } from "@/core/session/context"
-import { getVaultDirectory } from "@/core/storage/paths"
+import { DATABASE_FILE_NAME, getVaultDirectory, joinUri } from "@/core/storage/paths"
 import { listAlbums } from "@/core/vault/albumQueries"
 import { DECOY_PIN, WRONG_PIN } from "@dev/testPins"
 
@@ -53,6 +54,14 @@ export async function listAlbumNames(vault: VaultContext): Promise<string[]> {
 
 export function listVaultIds({ fileSystem }: TestServices): Promise<string[]> {
   return fileSystem.listDirectory(fileSystem.storageDirectory)
+}
+
+/** Relaunches the app, and overwrites a vault's database from byte `offset` to its end. */
+export async function corruptDatabase(device: TestDevice, vaultId: string, offset = 0) {
+  await device.launchSession()
+  const directory = getVaultDirectory(device.services.fileSystem, vaultId)
+  const databasePath = fileURLToPath(joinUri(directory, DATABASE_FILE_NAME))
+  fs.writeFileSync(databasePath, fs.readFileSync(databasePath).fill(0xff, offset))
 }
 
 /** Returns a locked vault's key slot and the bytes of each of its files. */

@@ -32,6 +32,16 @@ describe("createVault", () => {
 
     await expect(device.createVault(NEW_PIN)).rejects.toThrow("already complete")
   })
+
+  it("leads to Lock when the PIN is stored but its vault fails to open", async () => {
+    const device = await createTestDevice()
+    const { databaseDriver } = device.services
+    jest.spyOn(databaseDriver, "openConnection").mockRejectedValue(new Error("SQLITE_FULL"))
+
+    await expect(device.createVault()).rejects.toThrow("SQLITE_FULL")
+
+    expect(getSessionStatus(device)).toBe("locked")
+  })
 })
 
 describe("unlockWithSlot", () => {

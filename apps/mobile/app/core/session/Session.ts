@@ -7,6 +7,7 @@ import type { Unsubscribe } from "@/services/subscription"
 
 import { runInBackground } from "./backgroundTask"
 import type { DeviceContext } from "./context"
+import { CorruptVaultError, eraseCorruptVault, isDatabaseCorruption } from "./corruptVault"
 import { DeferredResults } from "./DeferredResults"
 import { type LaunchStatus, recoverStorage } from "./launch"
 import { openVault, type UnlockedVault } from "./unlockedVault"
@@ -98,7 +99,7 @@ export class Session {
         .setCaptureBlocked(true)
         .catch((error: unknown) => crashReporter.reportError(error))
       resetFailedPrompts(this.device)
-      const vault = await openVault(this.device, slot, () => this.lockVault())
+      const vault = await this.openVaultOrLock(slot)
       this.store.setState({ status: "unlocked", vault })
       runInBackground(vault, vault.files.deleteReleasedFiles())
       runInBackground(vault, vault.chat.start())
@@ -161,6 +162,22 @@ export class Session {
     if (status !== "keysMissing") throw new Error(`status must be keysMissing, received ${status}`)
     markPendingWipe(this.services, null)
     await this.loadStorage()
+  }
+
+  /** Erases the content of the vault that failed to open. Its PIN then opens an empty vault. */
+  async resetCorruptVault(error: CorruptVaultError): Promise<void> {
+    await this.mutex.runExclusive(() => eraseCorruptVault(this.services.fileSystem, error))
+  }
+
+  private async openVaultOrLock(slot: SlotContent): Promise<UnlockedVault> {
+    try {
+      return await openVault(this.device, slot, () => this.lockVault())
+    } catch (cause) {
+      eraseSlotKeys(slot)
+      // `slot` is already stored, so onboarding would refuse any other PIN from here on.
+      this.store.setState({ status: "locked", vault: null })
+      throw isDatabaseCorruption(cause) ? new CorruptVaultError(slot.vaultId, { cause }) : cause
+    }
   }
 
   private async unlockIfAccepted(

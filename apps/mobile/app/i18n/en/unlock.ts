@@ -50,6 +50,13 @@ export const unlock = {
     pinRequired: "Your PIN is needed before you can use {{name}} again.",
     disabled: "Use your PIN this time. You can turn on {{name}} in Settings.",
   },
+  corruptVault: {
+    title: "This vault is damaged",
+    message:
+      "Your PIN is right, but the vault can’t be read. Erasing it can’t be undone, and leaves an empty vault with the same PIN. If you have a backup, you can then restore it in Settings.",
+    erase: "Erase this vault",
+    erased: "Erased. Enter your PIN to start again.",
+  },
   keysMissing: {
     title: "This vault’s keys are missing",
     message:

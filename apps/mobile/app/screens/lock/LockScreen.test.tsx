@@ -6,6 +6,7 @@ import { enterPin, pressButton } from "@test/support/interactions"
 import { launchApp } from "@test/support/renderApp"
 import { createVaultFixture } from "@test/support/TestDevice"
 import { leaveAndReturn } from "@test/support/unlock/settingsInteractions"
+import { corruptDatabase, createRealVaultFixture } from "@test/support/unlock/unlockFixtures"
 
 async function launchWithBiometrics() {
   const { device, services, vault } = await createVaultFixture()
@@ -79,5 +80,43 @@ describe("LockScreen", () => {
     await pressButton("Unlock with fingerprint")
 
     expect(await screen.findByText(/^Use your PIN this time/)).toBeOnTheScreen()
+  })
+})
+
+describe("a corrupt database", () => {
+  async function unlockCorruptVault() {
+    const { device, services, realVaultId } = await createRealVaultFixture()
+    await corruptDatabase(device, realVaultId)
+    await launchApp(device)
+    await enterPin(REAL_PIN, "Unlock")
+    await screen.findByText("This vault is damaged")
+    return services
+  }
+
+  it("is replaced by an empty vault under the same PIN", async () => {
+    await unlockCorruptVault()
+
+    await pressButton("Erase this vault")
+    await screen.findByText(/^Erased/)
+    await enterPin(REAL_PIN, "Unlock")
+
+    expect(await screen.findByText("Nothing hidden yet")).toBeOnTheScreen()
+  })
+
+  it("stays when the erasure is declined", async () => {
+    await unlockCorruptVault()
+
+    await pressButton("Not now")
+    await enterPin(REAL_PIN, "Unlock")
+
+    expect(await screen.findByText("This vault is damaged")).toBeOnTheScreen()
+  })
+
+  it("cannot be erased by whoever opens the app next", async () => {
+    const services = await unlockCorruptVault()
+
+    await leaveAndReturn(services)
+
+    expect(screen.queryByRole("button", { name: "Erase this vault" })).toBeNull()
   })
 })
