@@ -62,6 +62,16 @@ describe("launch", () => {
     expect(listTemporaryFiles(services)).toEqual([])
   })
 
+  it("starts locked when leftover files cannot be deleted", async () => {
+    const { device, services } = await createRealVaultFixture()
+    await stageVault(services, async () => generateKey(services.sodium))
+    jest.spyOn(services.fileSystem, "deleteEntry").mockRejectedValue(new Error("EBUSY"))
+
+    await device.launchSession()
+
+    expect(getSessionStatus(device)).toBe("locked")
+  })
+
   it("deletes every vault that was staged but never got a slot", async () => {
     const device = await createTestDevice()
     const { services } = device
