@@ -62,6 +62,28 @@ it("does not check the result of 4800 + 26 = as the PIN 4826", async () => {
   expect(session.store.getState().status).toBe("locked")
 })
 
+it("reads every digit of presses that arrive before the next render", async () => {
+  await renderCalculator()
+
+  act(() => pressCalculatorKeys(REAL_PIN))
+
+  expect(getCalculatorDisplay()).toHaveTextContent("4,826")
+})
+
+describe("leaving the app", () => {
+  it.each([
+    ["clears a PIN that was typed without =", REAL_PIN, "0"],
+    ["keeps an unfinished calculation", "4800+26", "4,800 + 26"],
+  ])("%s", async (_name, symbols, expectedText) => {
+    const { device } = await renderCalculator()
+    pressCalculatorKeys(symbols)
+
+    await setLifecycleStates(device, "background", "active")
+
+    expect(getCalculatorDisplay()).toHaveTextContent(expectedText)
+  })
+})
+
 it("draws a frame before the key is derived", async () => {
   const { session, submitKeys } = await renderCalculator()
   pressCalculatorKeys(WRONG_PIN)

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react"
+import { createStore, useStore } from "zustand"
 
 import {
   applyKey,
@@ -35,13 +36,17 @@ interface CalculatorInput {
 export function useCalculator({ onPinEntry, onEvaluate }: CalculatorHandlers): CalculatorInput {
   const services = useServices()
   const { appLifecycle, haptics } = services
-  const [state, setState] = useState(INITIAL_STATE)
-  const isShowingAttempt = state.outcome !== null && getTypedPin(state) !== null
+  // Presses that queue up behind key derivation arrive together, with no render between them.
+  const [store] = useState(() => createStore(() => INITIAL_STATE))
+  const state = useStore(store)
 
-  // During a lockout the refused number can be the right PIN, so it must not stay on display.
+  // Whoever opens the app next must not find a PIN that was not submitted, or was locked out.
   useEffect(
-    () => (isShowingAttempt ? appLifecycle.subscribe(() => setState(INITIAL_STATE)) : undefined),
-    [appLifecycle, isShowingAttempt],
+    () =>
+      appLifecycle.subscribe(() => {
+        if (getTypedPin(store.getState()) !== null) store.setState(INITIAL_STATE)
+      }),
+    [appLifecycle, store],
   )
 
   async function submitPin(pin: string): Promise<void> {
@@ -54,7 +59,7 @@ export function useCalculator({ onPinEntry, onEvaluate }: CalculatorHandlers): C
       await onPinEntry({
         pin,
         signal: controller.signal,
-        clearDisplay: () => setState(INITIAL_STATE),
+        clearDisplay: () => store.setState(INITIAL_STATE),
       })
     } finally {
       unsubscribe()
@@ -62,15 +67,20 @@ export function useCalculator({ onPinEntry, onEvaluate }: CalculatorHandlers): C
   }
 
   function pressKey(key: CalculatorKey): void {
-    const nextState = applyKey(state, key)
+    const previousState = store.getState()
+    const nextState = applyKey(previousState, key)
     haptics.playEffect("key")
-    setState(nextState)
-    if (key !== "equals" || isShowingAttempt) return
+    store.setState(nextState)
+    if (key !== "equals") return
 
-    const pin = getTypedPin(state)
+    const pin = getTypedPin(previousState)
     if (pin === null) onEvaluate(nextState)
-    else runInBackground({ services }, submitPin(pin))
+    else if (previousState.outcome === null) runInBackground({ services }, submitPin(pin))
   }
 
-  return { state, pressKey, recallValue: (value) => setState(insertValue(state, value)) }
+  function recallValue(value: string): void {
+    store.setState((previousState) => insertValue(previousState, value))
+  }
+
+  return { state, pressKey, recallValue }
 }
