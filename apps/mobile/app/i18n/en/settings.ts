@@ -72,7 +72,7 @@ export const settings = {
   autoLock: {
     title: "Auto-lock",
     message: "How soon the vault locks after you leave the app or turn off the screen.",
-    immediately: "Immediately",
+    immediately: "Instantly",
     seconds: "{{count}} seconds",
     minutes_one: "{{count}} minute",
     minutes_other: "{{count}} minutes",
