@@ -1,4 +1,4 @@
-import { File } from "expo-file-system"
+import { File, Paths } from "expo-file-system"
 import { type ImagePickerAsset, launchImageLibraryAsync } from "expo-image-picker"
 import {
   addListener,
@@ -31,6 +31,7 @@ const IS_IOS = Platform.OS === "ios"
 const MEDIA_KINDS: MediaKind[] = ["photo", "video"]
 const MISSING_ASSET_CODES = ["ERR_ASSET_NOT_FOUND", "ERR_ASSET_PROPERTY_NOT_FOUND"]
 const ANDROID_REFUSAL_CODE = "ERR_PERMISSIONS"
+const ANDROID_TRASH_PREFIX = ".trashed-"
 /** `PHPhotosError.userCancelled`, which reaches JS only inside the message. */
 const IOS_REFUSAL_PATTERN = /PHPhotosErrorDomain\D+3072/
 const EXTRA_CONTENT_SUBTYPES = [
@@ -70,7 +71,7 @@ export const nativeGallery: Gallery = {
 
   async findAsset(assetId) {
     try {
-      return await readAsset(assetId)
+      return (await isAssetTrashed(assetId)) ? null : await readAsset(assetId)
     } catch (error) {
       if (MISSING_ASSET_CODES.includes(getErrorCode(error))) return null
       throw error
@@ -126,6 +127,11 @@ async function listAndroidAlbums(): Promise<GalleryAlbum[]> {
     if (name) albums.push({ id: album.id, name, modifiedAt: newestAsset.modifiedAt ?? 0 })
   }
   return albums.sort((first, second) => second.modifiedAt - first.modifiedAt)
+}
+
+/** Android's lookup by id also matches the system trash, where only the file's name differs. */
+async function isAssetTrashed(id: string): Promise<boolean> {
+  return !IS_IOS && Paths.basename(await new Asset(id).getUri()).startsWith(ANDROID_TRASH_PREFIX)
 }
 
 /** `Asset.getInfo` also resolves the URI, which on iOS downloads or exports the whole file. */
