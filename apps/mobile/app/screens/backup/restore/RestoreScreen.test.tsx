@@ -107,6 +107,20 @@ describe("RestoreScreen on a fresh install", () => {
     expect(await findHeading("Enter the backup’s PIN")).toBeOnTheScreen()
   })
 
+  it("asks for the PIN again after cancelling a restore during which the app was left", async () => {
+    const { services } = (await renderOnFreshInstall()).secondDevice
+    await unlockDriveArchive()
+    await findHeading("Backup found")
+    services.backupProvider.requestDelayMs = 1
+    await pressButton("Restore this backup")
+    await screen.findByRole("button", { name: "Cancel" })
+
+    await leaveAndReturn(services)
+    await pressButton("Cancel")
+
+    expect(await findHeading("Enter the backup’s PIN")).toBeOnTheScreen()
+  })
+
   it("takes the recovery key of a Drive archive after its PIN", async () => {
     const { device, recoveryKey } = await createRecoveryKeyFixture()
     await renderRestoreScreen(await createSecondDevice(device))

@@ -42,6 +42,7 @@ export function ReviewStep({ archives, initialArchive, onBack }: ReviewStepProps
   const { t } = useTranslation()
   const { appLifecycle } = useServices()
   const [archive, setArchive] = useState(initialArchive)
+  const [hasLeftForeground, setHasLeftForeground] = useState(false)
   const restore = useRestore(archive, onBack)
   const { phase } = restore
   const isIdle = phase === "idle"
@@ -49,14 +50,17 @@ export function ReviewStep({ archives, initialArchive, onBack }: ReviewStepProps
   const failure = headerFailure ?? restore.failure
 
   useBackButton(isIdle ? onBack : restore.cancelConfirmation, phase !== "running")
-  // Whoever opens the app next must not find an archive that is one press from being restored.
   useEffect(
     () =>
       appLifecycle.subscribe((state) => {
-        if (isIdle && state === "background") onBack()
+        if (state === "background") setHasLeftForeground(true)
       }),
-    [appLifecycle, isIdle, onBack],
+    [appLifecycle],
   )
+  // Whoever opens the app next must not be able to start a restore, even by cancelling this one.
+  useEffect(() => {
+    if (isIdle && hasLeftForeground) onBack()
+  }, [hasLeftForeground, isIdle, onBack])
 
   if (phase === "confirmingPin") {
     return (
