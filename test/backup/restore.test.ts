@@ -242,4 +242,18 @@ describe("a backup file", () => {
     expect(deleteEntry).not.toHaveBeenCalledWith(file.uri)
     expect(listTemporaryFiles(services)).toEqual([])
   })
+
+  it("leaves no partial copy of a document whose provider fails", async () => {
+    const { services, archiveBytes } = await createBackedUpFixture()
+    const { fileSystem } = services
+    const file = { uri: "content://documents/1", fileName: "b.alcove", mime: null, sizeBytes: null }
+    fileSystem.copyFile = async (_sourceUri, targetUri) => {
+      await writeFileChunks(fileSystem, targetUri, [archiveBytes.subarray(0, 100)])
+      throw new Error("The provider closed the stream")
+    }
+
+    await expect(openFileSource(services, file)).rejects.toThrow("closed the stream")
+
+    expect(listTemporaryFiles(services)).toEqual([])
+  })
 })

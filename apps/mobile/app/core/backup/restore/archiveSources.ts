@@ -4,8 +4,8 @@ import type { FileReader } from "@/services/fileSystem"
 import type { Services } from "@/services/services"
 
 import { createByteSource } from "../../crypto/byteStream"
-import { createTemporaryFile, type TemporaryFile } from "../../storage/temporaryFiles"
 import { MEBIBYTE } from "../../units"
+import { ensureLocalCopy } from "../../vault/import/localCopy"
 import { isDocumentUri } from "../../vault/import/mediaSource"
 import { ARCHIVE_VERSION, type ArchiveHeader, decodeHeader, HEADER_BYTES } from "../archive/header"
 import { BackupError, catchBackupFailure, requireFreeSpace } from "../failures"
@@ -58,6 +58,9 @@ export async function listDriveSources(
 
 /** Whoever picked the file knows that it exists, so a newer version is reported before any PIN. */
 export async function openFileSource(services: Services, file: PickedFile): Promise<FileSource> {
+  // A document's copy and the restored vault exist at the same time.
+  if (isDocumentUri(file.uri))
+    await requireFreeSpace(services.fileSystem, 2 * (file.sizeBytes ?? 0))
   const { uri, deleteFile } = await ensureLocalCopy(services, file)
   const openReader = (): Promise<FileReader> => services.fileSystem.openReader(uri)
   try {
@@ -70,18 +73,6 @@ export async function openFileSource(services: Services, file: PickedFile): Prom
     await deleteFile()
     throw error
   }
-}
-
-/** Android can close a `content://` handle during a long read, so such a file is copied first. */
-async function ensureLocalCopy(services: Services, file: PickedFile): Promise<TemporaryFile> {
-  const { fileSystem } = services
-  const { uri, sizeBytes } = file
-  if (!isDocumentUri(uri)) return { uri, deleteFile: () => fileSystem.deleteEntry(uri) }
-  // The copy and the restored vault exist at the same time.
-  await requireFreeSpace(fileSystem, 2 * (sizeBytes ?? 0))
-  const copy = await createTemporaryFile(services, "archive")
-  await fileSystem.copyFile(uri, copy.uri)
-  return copy
 }
 
 /** Downloads one range ahead, so that the network is busy while the previous one is decrypted. */

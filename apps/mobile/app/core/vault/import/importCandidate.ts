@@ -2,12 +2,12 @@ import { and, desc, eq, isNull } from "drizzle-orm"
 
 import { encryptCandidate } from "./encryptCandidate"
 import type { ImportCandidate } from "./inspectSource"
+import { ensureLocalCopy } from "./localCopy"
 import { isDocumentUri } from "./mediaSource"
 import type { JobOptions } from "../../async/job"
 import { generateId } from "../../crypto/primitives"
 import type { VaultContext } from "../../session/context"
 import { retainFiles } from "../../storage/fileRecords"
-import { createTemporaryFile } from "../../storage/temporaryFiles"
 import type { Queries } from "../../storage/VaultDatabase"
 import { commitMediaChange } from "../commitMediaChange"
 import { compareContent } from "../compareContent"
@@ -33,10 +33,8 @@ export async function importCandidate(
 ): Promise<StoredCandidate> {
   if (!isDocumentUri(candidate.uri)) return importLocalFile(vault, albumId, candidate, options)
 
-  // A handle on a `content://` URI can be closed by garbage collection during a long read.
-  const copy = await createTemporaryFile(vault.services, candidate.fileName)
+  const copy = await ensureLocalCopy(vault.services, candidate)
   try {
-    await vault.services.fileSystem.copyFile(candidate.uri, copy.uri)
     return await importLocalFile(vault, albumId, { ...candidate, uri: copy.uri }, options)
   } finally {
     await Promise.allSettled([copy.deleteFile()])
