@@ -30,7 +30,7 @@ describe("reviewSystemEntry", () => {
     expect(await reviewSystemEntry(vault, contact.id)).toEqual(expectedFields)
   })
 
-  it("forgets an entry that another app deleted", async () => {
+  it("clears the id of an entry that another app deleted", async () => {
     const { vault, addressBook, contact } = await createImportedContact()
     await addressBook.deleteContact(NORA.id)
 

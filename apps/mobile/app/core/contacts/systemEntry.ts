@@ -23,7 +23,7 @@ export async function findSystemEntry(
 
 /**
  * Names the fields that only the system entry holds, which deleting it would lose. Returns null,
- * and forgets the entry, when the address book no longer has it.
+ * and clears `systemId`, when the address book no longer has the entry.
  */
 export async function reviewSystemEntry(
   vault: VaultContext,

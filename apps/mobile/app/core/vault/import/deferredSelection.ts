@@ -15,7 +15,7 @@ const deferredSelectionSchema = z.object({
 
 type DeferredSelection = z.output<typeof deferredSelectionSchema>
 
-/** Keeps references to sources that a lock kept out of the vault, in memory, for its next unlock. */
+/** Stores in memory, for the next unlock, references to sources that a lock left unimported. */
 export function deferSelection(
   { deferredResults, slot }: VaultContext,
   selection: Omit<DeferredSelection, "discardedCount">,

@@ -31,7 +31,7 @@ export function UnlockStep({ chosen, onUnlocked, onBack }: UnlockStepProps): Rea
   const { t } = useTranslation()
   const { device } = useSession()
   const [prompt, setPrompt] = useState<Prompt>({ name: "pin" })
-  // Kept, so that trying another PIN does not mean typing the key again.
+  // Outlives `prompt`, so that trying another PIN does not mean typing the key again.
   const [recoveryKey, setRecoveryKey] = useState(chosen.knownRecoveryKey)
   const showPinPrompt = (): void => setPrompt({ name: "pin" })
   useBackButton(onBack, prompt.name === "pin")

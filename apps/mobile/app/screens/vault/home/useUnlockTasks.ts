@@ -12,7 +12,7 @@ import { useVault } from "@/hooks/useVault"
 
 import { useStartImport } from "../import/useStartImport"
 
-/** Once per unlock: tidies the trash and the notice, and resumes what the last lock interrupted. */
+/** Once per unlock: purges the trash, untracks missing originals and resumes a deferred import. */
 export function useUnlockTasks(): void {
   const { t } = useTranslation()
   const vault = useVault()
