@@ -34,7 +34,8 @@ interface MediaPage {
 }
 
 interface MediaPagerProps<Page extends MediaPage> {
-  pages: Page[]
+  /** A page that is not loaded is null. */
+  pages: (Page | null)[]
   index?: number
   /** The content fills a box of the page's aspect ratio, and receives no touches. */
   renderPage: (page: Page) => ReactNode
@@ -78,15 +79,21 @@ export function MediaPager<Page extends MediaPage>({
     slideOffset.set(withTiming(0, SLIDE_TIMING))
   }
 
+  function renderPageAt(pageIndex: number): ReactElement {
+    const page = pages[pageIndex]
+    return page ? <View style={fitPage(page, frameSize)}>{renderPage(page)}</View> : <View />
+  }
+
   return (
     <View onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)} style={styles.frame}>
       <Animated.View style={[styles.frame, slideStyle]}>
         <Gallery
           ref={galleryRef}
-          data={pages}
+          // A worklet in `Gallery` captures `data`, which copies every element to the UI thread.
+          data={new Array<null>(pages.length).fill(null)}
           initialIndex={index}
-          keyExtractor={({ id }) => id}
-          renderItem={(page) => <View style={fitPage(page, frameSize)}>{renderPage(page)}</View>}
+          keyExtractor={(_, pageIndex) => pages[pageIndex]?.id ?? String(pageIndex)}
+          renderItem={(_, pageIndex) => renderPageAt(pageIndex)}
           gap={PAGE_GAP}
           maxScale={MAX_SCALE}
           windowSize={MOUNTED_PAGE_COUNT}

@@ -10,7 +10,7 @@ import { seedItemRows } from "@test/support/vault/seedItemRows"
 import { createAlbum, renameAlbum, setAlbumCover } from "./albumCommands"
 import { getAlbum, getMediaTotals, listAlbums } from "./albumQueries"
 import { moveItems } from "./itemCommands"
-import { listItemIds, listItems } from "./itemQueries"
+import { getItemWindow, listItemIds } from "./itemQueries"
 import { trashItems } from "./trash"
 
 async function createDatedAlbum() {
@@ -120,28 +120,37 @@ describe("album cover", () => {
   })
 })
 
-describe("item pages", () => {
+describe("item queries", () => {
   it.each([
     ["takenAt", ["newer.jpg", "older.jpg"]],
     ["addedAt", ["older.jpg", "newer.jpg"]],
   ] as const)("sort by %s, latest first", async (sortOrder, expectedNames) => {
     const { vault, albumId } = await createDatedAlbum()
 
-    const page = await listItems(vault, { albumId, sortOrder })
+    const { items } = await getItemWindow(vault, { albumId, sortOrder })
 
-    expect(page.items.map(({ fileName }) => fileName)).toEqual(expectedNames)
+    expect(items.map(({ fileName }) => fileName)).toEqual(expectedNames)
   })
 
-  it("hold each item once when all dates are equal", async () => {
+  it("return each item once when all dates are equal", async () => {
     const { vault } = await createVaultFixture()
-    const collection = { albumId: await seedItemRows(vault, 200), sortOrder: "addedAt" } as const
+    const collection = { albumId: await seedItemRows(vault, 360), sortOrder: "addedAt" } as const
 
-    const firstPage = await listItems(vault, collection)
-    const lastPage = await listItems(vault, collection, firstPage.nextCursor)
+    const firstWindow = await getItemWindow(vault, collection)
+    const lastWindow = await getItemWindow(vault, collection, firstWindow.items.length)
 
-    const pagedIds = [...firstPage.items, ...lastPage.items].map(({ id }) => id)
-    expect(pagedIds.sort()).toEqual((await listItemIds(vault, collection)).sort())
-    expect(lastPage.nextCursor).toBeNull()
+    const itemIds = [...firstWindow.items, ...lastWindow.items].map(({ id }) => id)
+    expect(itemIds.sort()).toEqual((await listItemIds(vault, collection)).sort())
+  })
+
+  it("return the last items for an offset past the end", async () => {
+    const { vault } = await createVaultFixture()
+    const albumId = await seedItemRows(vault, 200)
+
+    const { offset, items } = await getItemWindow(vault, { albumId, sortOrder: "takenAt" }, 5000)
+
+    expect(offset + items.length).toBe(200)
+    expect(items.at(-1)?.fileName).toBe("IMG_199.jpg")
   })
 
   it.each([119, 120, 121, 240])("iterate over all of %i items", async (itemCount) => {

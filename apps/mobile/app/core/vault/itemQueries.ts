@@ -1,10 +1,13 @@
 import { and, desc, eq, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
 
+import { getAlbum, getMediaTotals } from "./albumQueries"
 import { items, type SortOrder, type VaultItem } from "./tables"
 import type { VaultContext } from "../session/context"
 import { splitIntoBatches } from "../storage/batches"
 
 const PAGE_SIZE = 120
+const WINDOW_STEP = 60
+const WINDOW_SIZE = 3 * WINDOW_STEP
 
 export type ItemCollection = { albumId: string; sortOrder: SortOrder } | "trash"
 
@@ -41,6 +44,30 @@ export async function listItems(
     items: rows,
     nextCursor: lastRow ? { date: lastRow[dateField], sequence: lastRow.sequence } : null,
   }
+}
+
+/** Returns the offset of a window that extends at least `WINDOW_STEP` to each side of `index`. */
+export function computeWindowOffset(index: number): number {
+  return Math.max(0, Math.floor(index / WINDOW_STEP) - 1) * WINDOW_STEP
+}
+
+/** Consecutive items, newest first. A window that would pass the collection's end moves back. */
+export async function getItemWindow(
+  vault: VaultContext,
+  collection: ItemCollection,
+  requestedOffset = 0,
+): Promise<{ offset: number; items: VaultItem[] }> {
+  const maxOffset = Math.max(0, (await countItems(vault, collection)) - WINDOW_SIZE)
+  const offset = Math.min(requestedOffset, maxOffset)
+  const dateColumn = collection === "trash" ? items.deletedAt : items[collection.sortOrder]
+  const rows = await vault.database.queries
+    .select()
+    .from(items)
+    .where(matchCollection(collection))
+    .orderBy(desc(dateColumn), desc(items.sequence))
+    .limit(WINDOW_SIZE)
+    .offset(offset)
+  return { offset, items: rows }
 }
 
 /** Yields an album's items outside the trash, holding one page in memory. */
@@ -82,6 +109,11 @@ export async function findActiveItems(
     }
   }
   return activeItems
+}
+
+async function countItems(vault: VaultContext, collection: ItemCollection): Promise<number> {
+  if (collection === "trash") return (await getMediaTotals(vault)).trashedCount
+  return (await getAlbum(vault, collection.albumId))?.itemCount ?? 0
 }
 
 function matchCollection(collection: ItemCollection): SQL | undefined {

@@ -61,6 +61,7 @@ export function GalleryPickerScreen({ route }: RouteProps<"GalleryPicker">): Rea
       <MediaGrid
         query={query}
         selection={selection}
+        onEndReached={picker.loadNextPage}
         header={<LimitedAccessNotice />}
         emptyState={
           <EmptyState

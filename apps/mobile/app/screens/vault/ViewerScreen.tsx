@@ -23,25 +23,17 @@ import { useAlbum, useItems } from "./queries"
 import { DetailsSheet } from "./viewer/DetailsSheet"
 import { ItemPager } from "./viewer/ItemPager"
 
-const PREFETCH_ITEM_COUNT = 20
-
 export function ViewerScreen({ navigation, route }: RouteProps<"Viewer">): ReactElement {
   const { albumId, sortOrder, initialIndex } = route.params
   const { t } = useTranslation()
   const nowMs = useNow()
   const playback = useVideoPlayback()
   const { data: album } = useAlbum(albumId)
-  const {
-    data: items = [],
-    isSuccess,
-    isFetching,
-    hasNextPage,
-    fetchNextPage,
-  } = useItems({ albumId, sortOrder })
   const [requestedIndex, setRequestedIndex] = useState(initialIndex)
+  const { data: items = [], isSuccess } = useItems({ albumId, sortOrder }, requestedIndex)
   const [areDetailsOpen, setAreDetailsOpen] = useState(false)
   const index = Math.min(requestedIndex, items.length - 1)
-  const item = items[index]
+  const item = items[index] ?? undefined
   const { moveAction, exportAction, trashAction, sheets } = useItemActions(
     albumId,
     item ? [item.id] : [],
@@ -51,12 +43,6 @@ export function ViewerScreen({ navigation, route }: RouteProps<"Viewer">): React
     label: t("vault.details.title"),
     onPress: () => setAreDetailsOpen(true),
   }
-
-  const needsNextPage =
-    isSuccess && !isFetching && hasNextPage && index + PREFETCH_ITEM_COUNT >= items.length
-  useEffect(() => {
-    if (needsNextPage) void fetchNextPage()
-  }, [fetchNextPage, needsNextPage])
 
   const isAlbumEmpty = isSuccess && items.length === 0
   useEffect(() => {

@@ -1,13 +1,7 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query"
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query"
 
 import { type Album, getAlbum, getMediaTotals, type MediaTotals } from "@/core/vault/albumQueries"
-import { type ItemCollection, type ItemCursor, listItems } from "@/core/vault/itemQueries"
+import { computeWindowOffset, getItemWindow, type ItemCollection } from "@/core/vault/itemQueries"
 import type { VaultItem } from "@/core/vault/tables"
 import { useVault } from "@/hooks/useVault"
 
@@ -24,18 +18,23 @@ export function useMediaTotals(): UseQueryResult<MediaTotals> {
   return useQuery({ queryKey: ["albums", "totals"], queryFn: () => getMediaTotals(vault) })
 }
 
-/** The grid and the viewer share these pages, so an index means the same item in both. */
-export function useItems(collection: ItemCollection): UseInfiniteQueryResult<VaultItem[]> {
+/**
+ * Loads only the items near `centerIndex`, so a reload costs the same at any depth. The array ends
+ * with the last of those, and holds null at each earlier index.
+ */
+export function useItems(
+  collection: ItemCollection,
+  centerIndex: number,
+): UseQueryResult<(VaultItem | null)[]> {
   const vault = useVault()
-  return useInfiniteQuery({
-    queryKey: ["items", "pages", collection],
-    queryFn: ({ pageParam }) => listItems(vault, collection, pageParam),
-    initialPageParam: null as ItemCursor | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+  const requestedOffset = computeWindowOffset(centerIndex)
+  return useQuery({
+    queryKey: ["items", "window", collection, requestedOffset],
+    async queryFn() {
+      const { offset, items } = await getItemWindow(vault, collection, requestedOffset)
+      return new Array<VaultItem | null>(offset).fill(null).concat(items)
+    },
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
   })
-}
-
-function flattenPages({ pages }: InfiniteData<{ items: VaultItem[] }>): VaultItem[] {
-  return pages.flatMap((page) => page.items)
 }

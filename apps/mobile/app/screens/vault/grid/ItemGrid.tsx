@@ -1,9 +1,9 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
 
 import { ItemThumbnail } from "@/components/media/ItemThumbnail"
-import type { ItemCollection } from "@/core/vault/itemQueries"
+import { computeWindowOffset, type ItemCollection } from "@/core/vault/itemQueries"
 import type { VaultItem } from "@/core/vault/tables"
 import { computeRemainingDays } from "@/core/vault/trash"
 import { useNow } from "@/hooks/useNow"
@@ -25,7 +25,13 @@ interface ItemGridProps {
 export function ItemGrid({ collection, onOpen, ...gridProps }: ItemGridProps): ReactElement {
   const { t } = useTranslation()
   const nowMs = useNow()
-  const query = useItems(collection)
+  const [centerIndex, setCenterIndex] = useState(0)
+  const query = useItems(collection, centerIndex)
+
+  function moveWindow(index: number): void {
+    // Scrolling inside one window must not render the cells again.
+    if (computeWindowOffset(index) !== computeWindowOffset(centerIndex)) setCenterIndex(index)
+  }
 
   function getBadge({ deletedAt, mime }: VaultItem): string | undefined {
     if (deletedAt === null) return mime === "image/gif" ? t("vault.gifBadge") : undefined
@@ -46,5 +52,7 @@ export function ItemGrid({ collection, onOpen, ...gridProps }: ItemGridProps): R
     )
   }
 
-  return <MediaGrid query={query} renderCell={renderCell} {...gridProps} />
+  return (
+    <MediaGrid query={query} renderCell={renderCell} onViewportChange={moveWindow} {...gridProps} />
+  )
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import type { UseInfiniteQueryResult } from "@tanstack/react-query"
+import type { UseQueryResult } from "@tanstack/react-query"
 import { type ReactElement, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
@@ -19,26 +19,32 @@ const SKELETON_CELL_COUNT = 12
 const PREFETCH_SCREEN_COUNT = 3
 
 interface MediaGridProps<Entry> {
-  query: UseInfiniteQueryResult<Entry[]>
+  /** An entry that is not loaded is null. */
+  query: UseQueryResult<(Entry | null)[]>
   selection?: Selection
   /** Scrolls with the cells. */
   header?: ReactElement | null
   emptyState?: ReactElement
   renderCell: (entry: Entry, index: number) => ReactElement
+  /** Receives the index of the middle visible entry. */
+  onViewportChange?: (centerIndex: number) => void
+  onEndReached?: () => void
 }
 
-/** An edge-to-edge grid of square cells that loads its pages as it scrolls. */
+/** An edge-to-edge grid of square cells. */
 export function MediaGrid<Entry extends { id: string }>({
   query,
   selection,
   header,
   emptyState,
   renderCell,
+  onViewportChange,
+  onEndReached,
 }: MediaGridProps<Entry>): ReactElement {
   const { width } = useWindowDimensions()
   const { spacing } = useTheme()
   const paddingBottom = useFloatingBarInset()
-  const listRef = useRef<FlashListRef<Entry>>(null)
+  const listRef = useRef<FlashListRef<Entry | null>>(null)
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round(width / PREFERRED_CELL_WIDTH))
   const dragGesture = useDragSelection(query.data ?? [], selection, ({ x, y }) => {
     const list = listRef.current
@@ -48,10 +54,9 @@ export function MediaGrid<Entry extends { id: string }>({
     return Math.floor(gridY / cellSize) * columnCount + columnIndex
   })
 
-  async function loadNextPage(): Promise<void> {
-    // Starting a page during a reload would cancel the reload and keep stale pages.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false })
-    await query.fetchNextPage({ cancelRefetch: false })
+  function reportCenterIndex(): void {
+    const range = listRef.current?.computeVisibleIndices()
+    if (range) onViewportChange?.(Math.floor((range.startIndex + range.endIndex) / 2))
   }
 
   if (query.isPending) return <GridSkeleton />
@@ -73,11 +78,13 @@ export function MediaGrid<Entry extends { id: string }>({
           ref={listRef}
           data={query.data}
           numColumns={columnCount}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => renderCell(item, index)}
+          keyExtractor={(entry, index) => entry?.id ?? String(index)}
+          renderItem={({ item, index }) => (item ? renderCell(item, index) : <SkeletonCell />)}
           ListHeaderComponent={header}
           maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={query.hasNextPage ? () => void loadNextPage() : undefined}
+          onLoad={reportCenterIndex}
+          onScroll={reportCenterIndex}
+          onEndReached={onEndReached}
           onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
           contentContainerStyle={{ paddingBottom }}
         />
@@ -92,10 +99,18 @@ export function GridSkeleton(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
       {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
-        <View key={index} style={styles.skeletonCell}>
-          <Skeleton style={styles.skeletonPicture} />
+        <View key={index} style={styles.skeletonColumn}>
+          <SkeletonCell />
         </View>
       ))}
+    </View>
+  )
+}
+
+function SkeletonCell(): ReactElement {
+  return (
+    <View style={styles.skeletonCell}>
+      <Skeleton style={styles.skeletonPicture} />
     </View>
   )
 }
@@ -104,6 +119,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   emptyContent: { flexGrow: 1 },
   skeleton: { flexDirection: "row", flexWrap: "wrap" },
-  skeletonCell: { width: "33.33%", aspectRatio: 1, padding: 1 },
+  skeletonColumn: { width: "33.33%" },
+  skeletonCell: { aspectRatio: 1, padding: 1 },
   skeletonPicture: { flex: 1, borderRadius: 0 },
 })

@@ -16,7 +16,7 @@ interface Drag {
  * them if the first was selected. A drag that starts vertically scrolls.
  */
 export function useDragSelection(
-  entries: { id: string }[],
+  entries: ({ id: string } | null)[],
   selection: Selection | undefined,
   getIndexAt: (point: { x: number; y: number }) => number,
 ): PanGesture {
@@ -28,7 +28,7 @@ export function useDragSelection(
     const { startIndex, initialIds } = drag
     const range = entries.slice(Math.min(startIndex, endIndex), Math.max(startIndex, endIndex) + 1)
     const ids = new Set(initialIds)
-    for (const { id } of range) {
+    for (const { id } of range.filter((entry) => entry !== null)) {
       if (initialIds.has(firstEntry.id)) ids.delete(id)
       else ids.add(id)
     }

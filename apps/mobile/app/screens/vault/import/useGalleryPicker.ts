@@ -15,6 +15,7 @@ interface GalleryPicker {
   selectedAssets: GalleryAsset[]
   isAllSelected: boolean
   selectAll: () => void
+  loadNextPage: () => void
   changeGalleryAlbum: (galleryAlbumId: string | undefined) => void
 }
 
@@ -36,6 +37,13 @@ export function useGalleryPicker(): GalleryPicker {
     selection.selectIds([...selectedAssets, ...(result.data ?? [])].map(({ id }) => id))
   })
 
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) return
+    // Starting a page during a reload would cancel the reload and keep stale pages.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false })
+    await query.fetchNextPage({ cancelRefetch: false })
+  }
+
   function changeGalleryAlbum(nextAlbumId: string | undefined): void {
     setEarlierAssets(selectedAssets)
     setGalleryAlbumId(nextAlbumId)
@@ -49,6 +57,7 @@ export function useGalleryPicker(): GalleryPicker {
     selectedAssets,
     isAllSelected,
     selectAll,
+    loadNextPage: () => void loadNextPage(),
     changeGalleryAlbum,
   }
 }

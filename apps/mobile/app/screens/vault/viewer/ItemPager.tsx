@@ -9,7 +9,7 @@ import type { VaultItem } from "@/core/vault/tables"
 import { ItemPage } from "./ItemPage"
 
 interface ItemPagerProps {
-  items: VaultItem[]
+  items: (VaultItem | null)[]
   index: number
   playback: VideoPlayback
   onIndexChange: (index: number) => void
