@@ -65,9 +65,17 @@ function SheetLayer(props: SheetProps): ReactElement {
           />
         )}
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.positioner}>
-        <SheetPanel {...props} />
-      </KeyboardAvoidingView>
+      {/* An entering view ignores layout changes, so this one fills the screen and never has any. */}
+      <Animated.View
+        entering={SlideInDown.springify(TRANSITION_MS).dampingRatio(1)}
+        exiting={SlideOutDown.duration(TRANSITION_MS)}
+        pointerEvents="box-none"
+        style={styles.fill}
+      >
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.positioner}>
+          <SheetPanel {...props} />
+        </KeyboardAvoidingView>
+      </Animated.View>
     </>
   )
 }
@@ -95,35 +103,29 @@ function SheetPanel({
 
   return (
     <Animated.View
-      entering={SlideInDown.springify(TRANSITION_MS).dampingRatio(1)}
-      exiting={SlideOutDown.duration(TRANSITION_MS)}
-      style={[styles.shrink, { marginTop: topInset + 24 }]}
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onDismiss}
+      style={[styles.panel, { marginTop: topInset + 24, paddingBottom: bottomInset }, dragStyle]}
     >
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={onDismiss}
-        style={[styles.panel, { paddingBottom: bottomInset }, dragStyle]}
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handle} />
+          {illustration}
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
       >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header}>
-            <View style={styles.handle} />
-            {illustration}
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-          </View>
-        </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {message !== undefined && <Text color="secondaryText">{message}</Text>}
-          {children}
-        </ScrollView>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-      </Animated.View>
+        {message !== undefined && <Text color="secondaryText">{message}</Text>}
+        {children}
+      </ScrollView>
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   )
 }
@@ -131,7 +133,6 @@ function SheetPanel({
 const createStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
-    shrink: { flexShrink: 1 },
     scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
     positioner: { flex: 1, justifyContent: "flex-end" },
     panel: {
