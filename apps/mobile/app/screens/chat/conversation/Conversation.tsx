@@ -9,6 +9,7 @@ import type { ComposerTarget } from "../composer/useComposer"
 import { getContactName } from "../describeMessage"
 import { ConversationContext, type ConversationValue, type MenuTarget } from "./ConversationContext"
 import { ConversationFooter } from "./ConversationFooter"
+import { KeyboardOffsetView } from "./KeyboardOffsetView"
 import { useOpenLink } from "./useOpenLink"
 import { useRunCommand } from "./useRunCommand"
 import { Composer } from "../composer/Composer"
@@ -61,20 +62,22 @@ export function Conversation({ contact, initialPosition }: ConversationProps): R
 
   return (
     <ConversationContext value={conversation}>
-      <History
-        ref={historyRef}
-        contactId={contact.id}
-        initialAnchor={initialPosition.anchor}
-        unreadMarker={unreadMarker}
-      />
-      <ConversationFooter hasEnded={contact.disconnected}>
-        <Composer
-          contact={contact}
-          target={composerTarget}
-          onClearTarget={() => setComposerTarget(null)}
-          onSent={handleSent}
+      <KeyboardOffsetView>
+        <History
+          ref={historyRef}
+          contactId={contact.id}
+          initialAnchor={initialPosition.anchor}
+          unreadMarker={unreadMarker}
         />
-      </ConversationFooter>
+        <ConversationFooter hasEnded={contact.disconnected}>
+          <Composer
+            contact={contact}
+            target={composerTarget}
+            onClearTarget={() => setComposerTarget(null)}
+            onSent={handleSent}
+          />
+        </ConversationFooter>
+      </KeyboardOffsetView>
       {menuTarget && <MessageMenu target={menuTarget} onClose={() => setMenuTarget(null)} />}
       {savingMessage && (
         <SaveToAlbumSheet message={savingMessage} onClose={() => setSavingMessage(null)} />

@@ -1,12 +1,10 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { type ReactElement, type Ref } from "react"
-import { type NativeScrollEvent, type ScrollViewProps, StyleSheet } from "react-native"
-import { KeyboardChatScrollView } from "react-native-keyboard-controller"
+import { type NativeScrollEvent, StyleSheet } from "react-native"
 
 import type { HistoryItem } from "./historyItems"
 import { ChatIntro, DaySeparator, UnreadSeparator } from "./HistoryLabels"
 import type { PagingDirection } from "./historyRange"
-import { useKeyboardOverlap } from "../conversation/useKeyboardOverlap"
 import { MessageRow } from "../message/MessageRow"
 import { SystemMessage } from "../message/SystemMessage"
 
@@ -44,7 +42,6 @@ export function MessageList({
       keyExtractor={({ type, sequence }) => `${type}-${sequence}`}
       getItemType={(item) => (item.type === "message" ? item.message.type : item.type)}
       renderItem={({ item }) => renderItem(item, item.sequence === highlightedSequence)}
-      renderScrollComponent={KeyboardLiftedScrollView}
       initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
       maintainVisibleContentPosition={{
         startRenderingFromBottom: true,
@@ -55,7 +52,7 @@ export function MessageList({
       onEndReached={() => onEdgeReached("newer")}
       onEndReachedThreshold={PAGING_THRESHOLD}
       onScroll={({ nativeEvent }) => onAtEndChange(isScrolledToEnd(nativeEvent))}
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
@@ -84,11 +81,6 @@ function isScrolledToEnd(event: NativeScrollEvent): boolean {
   const visibleHeight = event.layoutMeasurement.height
   const distance = event.contentSize.height - event.contentOffset.y - visibleHeight
   return distance <= AT_END_THRESHOLD * visibleHeight
-}
-
-/** Moves the messages up and down with the keyboard. */
-function KeyboardLiftedScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardChatScrollView {...props} offset={useKeyboardOverlap()} />
 }
 
 const styles = StyleSheet.create({ content: { paddingBottom: 6 } })
