@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
 import { IconButton } from "@/components/IconButton"
-import { PrivateTextInput } from "@/components/TextField"
 import { MAX_TEXT_LENGTH } from "@/core/chat/limits"
 import { useStyles } from "@/theme/context"
 import type { Theme } from "@/theme/theme"
 
-const MAX_FIELD_HEIGHT = 110
+import { MessageInput } from "../MessageInput"
 
 interface CaptionBarProps {
   caption: string
@@ -29,14 +28,12 @@ export function CaptionBar({
 
   return (
     <View style={styles.row}>
-      <PrivateTextInput
-        multiline
+      <MessageInput
         aria-label={t("attachments.preview.caption")}
         placeholder={t("attachments.preview.captionPlaceholder")}
         maxLength={MAX_TEXT_LENGTH}
         value={caption}
         onChangeText={onChange}
-        style={styles.field}
       />
       <IconButton
         isPrimary
@@ -49,24 +46,12 @@ export function CaptionBar({
   )
 }
 
-const createStyles = ({ colors, radius, size, spacing }: Theme) =>
+const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: {
       flexDirection: "row",
       alignItems: "flex-end",
       gap: spacing.sm,
       paddingHorizontal: spacing.gutter,
-    },
-    field: {
-      flex: 1,
-      minHeight: size.touchTarget,
-      maxHeight: MAX_FIELD_HEIGHT,
-      paddingHorizontal: spacing.lg,
-      paddingTop: 11,
-      paddingBottom: 11,
-      borderRadius: radius.card,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
     },
   })
