@@ -1,7 +1,10 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { VoiceNoteRecorder } from "@/core/attachments/voice/VoiceNoteRecorder"
 import type { Message } from "@/core/chat/types"
+import { runInBackground } from "@/core/session/backgroundTask"
+import { useVault } from "@/hooks/useVault"
 
 import { type AttachmentActions, AttachmentActionsContext } from "./attachmentActions"
 import { useTransferAction } from "./bubble/useTransferAction"
@@ -10,6 +13,7 @@ import { AttachmentViewer } from "./viewer/AttachmentViewer"
 import { getImageSize } from "./viewer/getImageSize"
 import { useViewOnce } from "./viewer/useViewOnce"
 import { ViewOnceViewer } from "./viewer/ViewOnceViewer"
+import { RecorderContext } from "./voice/RecorderContext"
 import { useVoicePlayback } from "./voice/useVoicePlayback"
 
 interface AttachmentHostProps {
@@ -17,10 +21,12 @@ interface AttachmentHostProps {
   children: ReactNode
 }
 
-/** Holds a chat's voice player and viewers, which must outlive the rows that the list recycles. */
+/** Holds a chat's recorder, player and viewers, which exclude each other and outlive list rows. */
 export function AttachmentHost({ contactName, children }: AttachmentHostProps): ReactElement {
   const { t } = useTranslation()
-  const voicePlayback = useVoicePlayback()
+  const vault = useVault()
+  const [recorder] = useState(() => new VoiceNoteRecorder(vault))
+  const voicePlayback = useVoicePlayback(recorder)
   const runTransferAction = useTransferAction()
   const { openMessage: openViewOnce, ...viewOnce } = useViewOnce()
   const [viewedMessage, setViewedMessage] = useState<Message | null>(null)
@@ -32,16 +38,17 @@ export function AttachmentHost({ contactName, children }: AttachmentHostProps): 
       runTransferAction,
       openAttachment(message) {
         voicePlayback.stopPlayback()
+        runInBackground(vault, recorder.stopRecording())
         if (message.viewOnce) openViewOnce(message)
         else setViewedMessage(message)
       },
     }),
-    [openViewOnce, runTransferAction, voicePlayback],
+    [openViewOnce, recorder, runTransferAction, vault, voicePlayback],
   )
 
   return (
     <AttachmentActionsContext value={actions}>
-      {children}
+      <RecorderContext value={recorder}>{children}</RecorderContext>
       {viewedMessage && (
         <FullScreenLayer label={t("attachments.viewer.label")}>
           <AttachmentViewer

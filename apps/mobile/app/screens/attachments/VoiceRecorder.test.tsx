@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { MINUTE_MS, SECOND_MS } from "@/core/units"
 import { renderChatPair } from "@test/support/attachments/attachmentScreens"
-import { deliverVoiceNote } from "@test/support/attachments/deliverAttachment"
+import { deliverAttachment, deliverVoiceNote } from "@test/support/attachments/deliverAttachment"
 import { findMessage } from "@test/support/chat/chatScreens"
 import { pressButton } from "@test/support/interactions"
 import { listTemporaryFiles } from "@test/support/vault/mediaFixtures"
@@ -83,6 +83,21 @@ describe("Recording a voice note", () => {
     await pressButton("Contact details")
 
     await waitUntil(() => expect(services.audio.isMicrophoneActive).toBe(false))
+  })
+
+  it.each([
+    ["Play voice note", deliverVoiceNote],
+    ["Open photo", deliverAttachment],
+  ])("stops and keeps its note on %s", async (buttonName, deliverMessage) => {
+    const pair = await renderChatPair()
+    await deliverMessage(pair)
+    await pressButton("Record voice note")
+    await screen.findByRole("timer")
+
+    await pressButton(buttonName)
+
+    await screen.findByText("Ready to send", { includeHiddenElements: true })
+    expect(pair.bob.services.audio.isMicrophoneActive).toBe(false)
   })
 
   it("links to the settings when the microphone is refused", async () => {

@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native"
-import { useEffect, useState } from "react"
+import { useContext, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { type StoreApi, useStore } from "zustand"
 
-import { type RecorderState, VoiceNoteRecorder } from "@/core/attachments/voice/VoiceNoteRecorder"
+import type { RecorderState, VoiceNoteRecorder } from "@/core/attachments/voice/VoiceNoteRecorder"
 import { runInBackground } from "@/core/session/backgroundTask"
 import { useAction } from "@/hooks/useAction"
 import { usePermissionPrompt } from "@/hooks/usePermissionPrompt"
@@ -13,6 +13,7 @@ import { useVault } from "@/hooks/useVault"
 import { useAttachmentActions } from "../attachmentActions"
 import { describeRefusal } from "../describeRefusal"
 import type { SendTarget } from "../sendTarget"
+import { RecorderContext } from "./RecorderContext"
 import { useWakeLock } from "./useWakeLock"
 
 interface VoiceRecording {
@@ -64,11 +65,12 @@ export function useVoiceRecording({ contactId, replyToId, onSent }: SendTarget):
   }
 }
 
-/** Returns a recorder that stops when the screen is covered, and discards its note on unmount. */
+/** Returns the chat's recorder. Covering the screen stops it, and unmounting discards its note. */
 function useRecorder(): VoiceNoteRecorder {
   const vault = useVault()
   const isFocused = useIsFocused()
-  const [recorder] = useState(() => new VoiceNoteRecorder(vault))
+  const recorder = useContext(RecorderContext)
+  if (!recorder) throw new Error("useRecorder was called outside AttachmentHost")
   useWakeLock(useStore(recorder.store, ({ status }) => status === "recording"))
 
   useEffect(() => {
