@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { pickGalleryFiles, renderChatPair } from "@test/support/attachments/attachmentScreens"
 import { GIF_FILE, PHOTO_FILE, VIDEO_FILE } from "@test/support/attachments/draftFixtures"
@@ -31,6 +31,20 @@ describe("The send preview", () => {
       { type: "photo", body: "The view" },
       { type: "video", body: "The climb" },
     ])
+  })
+
+  it("sends once on a double tap", async () => {
+    const { bob } = await renderChatPair()
+    await pickGalleryFiles(bob, PHOTO_FILE)
+    const sendButton = await screen.findByRole("button", { name: "Send" })
+
+    await act(async () => {
+      fireEvent.press(sendButton)
+      fireEvent.press(sendButton)
+    })
+    await screen.findAllByRole("group", { name: /^You: Photo, .*, Delivered$/ })
+
+    expect(await bob.listMessages()).toHaveLength(1)
   })
 
   it("applies view-once to every item", async () => {

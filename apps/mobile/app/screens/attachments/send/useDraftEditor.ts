@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
 
@@ -76,6 +76,8 @@ function useSender({ items, isViewOnce, target, onQueued, onFinished }: SenderOp
   const vault = useVault()
   const showToast = useToast()
   const job = useJob<number>()
+  // A second tap can arrive before the render that disables Send.
+  const isSendingRef = useRef(false)
 
   async function sendInOrder({ signal, onProgress }: Required<JobOptions<number>>): Promise<void> {
     for (const [index, { draft, caption }] of items.entries()) {
@@ -96,9 +98,15 @@ function useSender({ items, isViewOnce, target, onQueued, onFinished }: SenderOp
     onFinished()
   }
 
-  const send = useAction(() => {
+  const send = useAction(async () => {
+    if (isSendingRef.current) return
+    isSendingRef.current = true
     Keyboard.dismiss()
-    return job.runJob(sendInOrder)
+    try {
+      await job.runJob(sendInOrder)
+    } finally {
+      isSendingRef.current = false
+    }
   })
   return { job, isSending: send.isPending, sendItems: () => send.run() }
 }
