@@ -1,7 +1,6 @@
 export const attachments = {
   types: { photo: "Photo", video: "Video", gif: "GIF" },
   open: { photo: "Open photo", video: "Play video", gif: "Open GIF" },
-  you: "You",
   menu: {
     attach: "Attach",
     message: "Location details are removed first.",

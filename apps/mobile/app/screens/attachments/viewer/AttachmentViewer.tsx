@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query"
 import FolderDown from "lucide-react-native/icons/folder-down"
 import { type ReactElement, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,11 +7,11 @@ import { VideoControlBar } from "@/components/media/VideoControlBar"
 import { useVideoPlayback } from "@/components/media/VideoPlayback"
 import { ViewerFrame } from "@/components/media/ViewerFrame"
 import { ZoomableMedia } from "@/components/media/ZoomableMedia"
-import { getMessage } from "@/core/chat/messages/history"
 import type { Message } from "@/core/chat/types"
 import { useNow } from "@/hooks/useNow"
-import { useVault } from "@/hooks/useVault"
 import { formatRelativeDay, formatTime } from "@/i18n/formatDate"
+import { useCurrentMessage } from "@/screens/chat/chatQueries"
+import { getAuthorName } from "@/screens/chat/describeMessage"
 
 import { SaveToAlbumSheet } from "../SaveToAlbumSheet"
 import { AttachmentPicture } from "./AttachmentPicture"
@@ -32,14 +31,10 @@ export function AttachmentViewer({
   onClose,
 }: AttachmentViewerProps): ReactElement {
   const { t } = useTranslation()
-  const vault = useVault()
   const nowMs = useNow()
   const playback = useVideoPlayback()
   const [isSaving, setIsSaving] = useState(false)
-  const { data: isDeleted } = useQuery({
-    queryKey: ["messages", message.contactId, "isDeleted", message.id],
-    queryFn: async () => !(await getMessage(vault, message))?.attachment,
-  })
+  const isDeleted = !useCurrentMessage(message)?.attachment
 
   useEffect(() => {
     if (isDeleted) onClose()
@@ -47,7 +42,7 @@ export function AttachmentViewer({
 
   return (
     <ViewerFrame
-      title={message.direction === "out" ? t("attachments.you") : contactName}
+      title={getAuthorName(message, contactName)}
       subtitle={`${formatRelativeDay(message.sentAt, nowMs)}, ${formatTime(message.sentAt)}`}
       actions={
         message.type !== "gif" && (
