@@ -1,7 +1,12 @@
 import { MAX_MEDIA_PLAINTEXT_BYTES } from "@alcove/protocol"
 import { randomUUID } from "node:crypto"
 
-import { DELETE_WINDOW_MS, EDIT_WINDOW_MS, MAX_TEXT_LENGTH } from "@/core/chat/limits"
+import {
+  DELETE_WINDOW_MS,
+  EDIT_WINDOW_MS,
+  MAX_TEXT_LENGTH,
+  MAX_VIEW_ONCE_PHOTO_BYTES,
+} from "@/core/chat/limits"
 import { getMessage } from "@/core/chat/messages/history"
 import {
   createChatDevice,
@@ -106,6 +111,17 @@ describe("a peer with a modified app", () => {
     [
       "an oversized file",
       { ...TEXT, attachment: { ...PHOTO, sizeBytes: MAX_MEDIA_PLAINTEXT_BYTES + 1 } },
+    ],
+    [
+      "a view-once voice note",
+      { ...TEXT, attachment: { ...PHOTO, type: "voice", viewOnce: true } },
+    ],
+    [
+      "an oversized view-once photo",
+      {
+        ...TEXT,
+        attachment: { ...PHOTO, viewOnce: true, sizeBytes: MAX_VIEW_ONCE_PHOTO_BYTES + 1 },
+      },
     ],
   ])("has %s dropped", async (_name, payload) => {
     const pair = await createChatPair()
