@@ -5,8 +5,8 @@ import { MAX_SELECTION_COUNT } from "./limits"
 import { throwIfAborted } from "../async/abort"
 import type { VaultContext } from "../session/context"
 import { getMimeType } from "../storage/mimeTypes"
-import { createTemporaryFile, type TemporaryFile } from "../storage/temporaryFiles"
-import { isDocumentUri } from "../vault/import/mediaSource"
+import type { TemporaryFile } from "../storage/temporaryFiles"
+import { ensureLocalCopy } from "../vault/import/localCopy"
 
 const SCAN_PAGE_SIZE = 500
 
@@ -60,13 +60,8 @@ export async function listGalleryGifs(
 
 async function createPickedSource(
   { services }: VaultContext,
-  { uri, mime, fileName }: PickedFile,
+  file: PickedFile,
 ): Promise<DraftSource> {
-  const isVideo = (mime ?? getMimeType(fileName))?.startsWith("video/") ?? false
-  if (!isDocumentUri(uri)) {
-    return { uri, isVideo, deleteFile: () => services.fileSystem.deleteEntry(uri) }
-  }
-  const copy = await createTemporaryFile(services, fileName)
-  await services.fileSystem.copyFile(uri, copy.uri)
-  return { ...copy, isVideo }
+  const isVideo = (file.mime ?? getMimeType(file.fileName))?.startsWith("video/") ?? false
+  return { ...(await ensureLocalCopy(services, file)), isVideo }
 }
