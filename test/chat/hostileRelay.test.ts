@@ -1,4 +1,3 @@
-import type { QueuedEnvelope } from "@alcove/protocol"
 import { randomUUID } from "node:crypto"
 
 import { listChatSummaries } from "@/core/chat/contacts/contactQueries"
@@ -99,7 +98,7 @@ describe("a hostile relay", () => {
     expect(await listChatSummaries(alice.vault)).toEqual([])
   })
 
-  it.each<[string, (envelope: QueuedEnvelope) => Partial<QueuedEnvelope>]>([
+  it.each([
     ["ciphertext", ({ ciphertext }) => ({ ciphertext: replaceFirstCharacter(ciphertext) })],
     ["length", ({ ciphertext }) => ({ ciphertext: ciphertext.slice(0, 5) })],
     ["nonce", ({ nonce }) => ({ nonce: replaceFirstCharacter(nonce) })],

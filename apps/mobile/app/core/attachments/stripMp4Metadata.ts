@@ -46,11 +46,11 @@ async function* stripChildBoxes(
   let remainingBytes = sizeBytes
   while (remainingBytes >= HEADER_BYTES) {
     const { type, bytes, bodyBytes } = await readBoxHeader(source, remainingBytes)
-    const isKept = PLAYBACK_BOX_TYPES.get(parentType)?.includes(type)
-    if (!isKept) bytes.set(encodeUtf8("free"), TYPE_OFFSET)
+    const isPlaybackBox = PLAYBACK_BOX_TYPES.get(parentType)?.includes(type)
+    if (!isPlaybackBox) bytes.set(encodeUtf8("free"), TYPE_OFFSET)
     yield bytes
 
-    if (!isKept) yield* eraseBytes(source, bodyBytes)
+    if (!isPlaybackBox) yield* eraseBytes(source, bodyBytes)
     else if (PLAYBACK_BOX_TYPES.has(type)) yield* stripChildBoxes(source, type, bodyBytes)
     else yield* copyBytes(source, bodyBytes)
     remainingBytes -= bytes.length + bodyBytes

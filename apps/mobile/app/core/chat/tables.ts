@@ -16,7 +16,7 @@ export const chatIdentity = sqliteTable("chat_identity", {
   displayName: text(),
 })
 
-/** An invite's secrets, kept until its pairing commits or the relay has forgotten it. */
+/** An invite's secrets, stored until its pairing commits or `INVITE_RETENTION_MS` has passed. */
 export const invites = sqliteTable("invites", {
   id: text().primaryKey(),
   code: text().notNull(),
