@@ -119,6 +119,14 @@ describe("checkBiometrics", () => {
     })
   })
 
+  it("refuses an entry whose vault has no key slot", async () => {
+    const { device, vault } = await createDecoyFixture()
+
+    await enableInVault({ ...vault, slot: { ...vault.slot, vaultId: "replaced-vault" } })
+
+    expect(await promptAtLock(device)).toEqual({ status: "disabled" })
+  })
+
   it("turns itself off when the enrolled biometrics changed", async () => {
     const { device, services } = await createEnabledFixture()
 

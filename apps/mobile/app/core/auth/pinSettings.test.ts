@@ -62,6 +62,15 @@ describe("changePin", () => {
     expect(await listAlbumNames(await device.unlockVault(REAL_PIN))).toEqual(["Trip"])
   })
 
+  it("keeps the old PIN when the keychain silently drops the write", async () => {
+    const { device, services, vault } = await createRealVaultFixture()
+    jest.spyOn(services.secureStorage, "setItem").mockResolvedValue()
+
+    await expect(changePin(vault, NEW_PIN)).rejects.toThrow("did not read back")
+
+    expect(await attemptUnlock(device, REAL_PIN)).toBe("accepted")
+  })
+
   it("does not overwrite a decoy that is set at the same time", async () => {
     const { device, vault } = await createRealVaultFixture()
 
