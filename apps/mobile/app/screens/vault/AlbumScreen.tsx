@@ -75,6 +75,8 @@ function AlbumContent({ album }: { album: Album }): ReactElement {
         <AlbumHeader album={album} onAdd={showAddMenu} onSelect={() => selection.selectIds([])} />
       )}
       <ItemGrid
+        // Another order starts at the top.
+        key={album.sortOrder}
         collection={collection}
         selection={selection}
         header={
