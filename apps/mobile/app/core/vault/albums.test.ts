@@ -153,7 +153,7 @@ describe("item queries", () => {
     expect(items.at(-1)?.fileName).toBe("IMG_199.jpg")
   })
 
-  it.each([119, 120, 121, 240])("iterate over all of %i items", async (itemCount) => {
+  it.each([179, 180, 181, 360])("iterate over all of %i items", async (itemCount) => {
     const { vault } = await createVaultFixture()
     const albumId = await seedItemRows(vault, itemCount)
 

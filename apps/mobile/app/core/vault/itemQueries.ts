@@ -1,50 +1,14 @@
-import { and, desc, eq, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
+import { and, desc, eq, inArray, isNotNull, isNull, type SQL } from "drizzle-orm"
 
 import { getAlbum, getMediaTotals } from "./albumQueries"
 import { items, type SortOrder, type VaultItem } from "./tables"
 import type { VaultContext } from "../session/context"
 import { splitIntoBatches } from "../storage/batches"
 
-const PAGE_SIZE = 120
 const WINDOW_STEP = 60
 const WINDOW_SIZE = 3 * WINDOW_STEP
 
 export type ItemCollection = { albumId: string; sortOrder: SortOrder } | "trash"
-
-/** The sort key of a page's last item. */
-export interface ItemCursor {
-  date: number | null
-  sequence: number
-}
-
-interface ItemPage {
-  items: VaultItem[]
-  nextCursor: ItemCursor | null
-}
-
-/** Newest first. A page is one index seek, however deep it lies. */
-export async function listItems(
-  { database }: VaultContext,
-  collection: ItemCollection,
-  cursor: ItemCursor | null = null,
-): Promise<ItemPage> {
-  const dateField = collection === "trash" ? "deletedAt" : collection.sortOrder
-  // Without COLLATE, SQLite seeks by date alone and scans the items that share that date.
-  const isAfterCursor = cursor
-    ? sql`(${items[dateField]}, ${items.sequence}) < (${cursor.date}, ${cursor.sequence} COLLATE BINARY)`
-    : undefined
-  const rows = await database.queries
-    .select()
-    .from(items)
-    .where(and(matchCollection(collection), isAfterCursor))
-    .orderBy(desc(items[dateField]), desc(items.sequence))
-    .limit(PAGE_SIZE)
-  const lastRow = rows[PAGE_SIZE - 1]
-  return {
-    items: rows,
-    nextCursor: lastRow ? { date: lastRow[dateField], sequence: lastRow.sequence } : null,
-  }
-}
 
 /** Returns the offset of a window that extends at least `WINDOW_STEP` to each side of `index`. */
 export function computeWindowOffset(index: number): number {
@@ -59,28 +23,19 @@ export async function getItemWindow(
 ): Promise<{ offset: number; items: VaultItem[] }> {
   const maxOffset = Math.max(0, (await countItems(vault, collection)) - WINDOW_SIZE)
   const offset = Math.min(requestedOffset, maxOffset)
-  const dateColumn = collection === "trash" ? items.deletedAt : items[collection.sortOrder]
-  const rows = await vault.database.queries
-    .select()
-    .from(items)
-    .where(matchCollection(collection))
-    .orderBy(desc(dateColumn), desc(items.sequence))
-    .limit(WINDOW_SIZE)
-    .offset(offset)
-  return { offset, items: rows }
+  return { offset, items: await listItems(vault, collection, offset) }
 }
 
-/** Yields an album's items outside the trash, holding one page in memory. */
+/** Yields an album's items outside the trash, holding one window in memory. */
 export async function* iterateAlbumItems(
   vault: VaultContext,
   albumId: string,
 ): AsyncGenerator<VaultItem> {
-  let cursor: ItemCursor | null = null
-  do {
-    const page: ItemPage = await listItems(vault, { albumId, sortOrder: "takenAt" }, cursor)
-    yield* page.items
-    cursor = page.nextCursor
-  } while (cursor)
+  for (let offset = 0; ; offset += WINDOW_SIZE) {
+    const rows = await listItems(vault, { albumId, sortOrder: "takenAt" }, offset)
+    yield* rows
+    if (rows.length < WINDOW_SIZE) return
+  }
 }
 
 export async function listItemIds(
@@ -109,6 +64,22 @@ export async function findActiveItems(
     }
   }
   return activeItems
+}
+
+/** SQLite skips `offset` entries of the date index without reading their rows. */
+function listItems(
+  { database }: VaultContext,
+  collection: ItemCollection,
+  offset: number,
+): Promise<VaultItem[]> {
+  const dateColumn = collection === "trash" ? items.deletedAt : items[collection.sortOrder]
+  return database.queries
+    .select()
+    .from(items)
+    .where(matchCollection(collection))
+    .orderBy(desc(dateColumn), desc(items.sequence))
+    .limit(WINDOW_SIZE)
+    .offset(offset)
 }
 
 async function countItems(vault: VaultContext, collection: ItemCollection): Promise<number> {
