@@ -4,6 +4,7 @@ import { App } from "@/App"
 import { showNotificationsOnWake } from "@/core/notifications/notifications"
 
 import { createPreviewDevice, type PreviewDevice } from "./createPreviewDevice"
+import { createDeviceControls } from "./deviceControls"
 import { SystemPromptDialog } from "./SystemPromptDialog"
 
 /** One phone: the real app over stand-ins, and the system prompts that those raise. */
@@ -13,6 +14,7 @@ export function DeviceApp({ deviceName }: { deviceName: string }): ReactElement 
   useEffect(() => {
     void createPreviewDevice(deviceName).then((createdDevice) => {
       window.previewDevice = createdDevice
+      window.previewControls = createDeviceControls(createdDevice)
       showNotificationsOnWake(createdDevice.services)
       setDevice(createdDevice)
     })

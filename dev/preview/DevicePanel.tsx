@@ -1,28 +1,22 @@
 import { type ReactElement, useReducer } from "react"
 import { useStore } from "zustand"
 
-import type { PreviewDevice } from "./createPreviewDevice"
-import { createDeviceActions, createDeviceSwitches } from "./deviceControls"
+import type { DeviceControls } from "./deviceControls"
 
-interface DevicePanelProps {
-  device: PreviewDevice
-  onRelaunch: () => void
-}
-
-export function DevicePanel({ device, onRelaunch }: DevicePanelProps): ReactElement {
+export function DevicePanel({ device, actions, switches }: DeviceControls): ReactElement {
   const { assets } = useStore(device.services.gallery.index.store)
   const { contacts } = useStore(device.services.addressBook.index.store)
   const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0)
 
   return (
     <>
-      {Object.entries(createDeviceActions(device, onRelaunch)).map(([label, runAction]) => (
+      {Object.entries(actions).map(([label, runAction]) => (
         <button key={label} onClick={() => void Promise.resolve(runAction()).then(renderAgain)}>
           {label}
         </button>
       ))}
       <h2>Conditions</h2>
-      {Object.entries(createDeviceSwitches(device)).map(([label, setSwitch]) => (
+      {Object.entries(switches).map(([label, setSwitch]) => (
         <label key={label}>
           <input type="checkbox" onChange={({ target }) => setSwitch(target.checked)} /> {label}
         </label>

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from "react"
 
-import type { PreviewDevice } from "./createPreviewDevice"
+import type { DeviceControls } from "./deviceControls"
 import { DevicePanel } from "./DevicePanel"
 
 const POLL_INTERVAL_MS = 300
@@ -23,29 +23,24 @@ export function Workbench({ deviceName }: { deviceName: string }): ReactElement 
 
 function FramedDevice({ deviceName }: { deviceName: string }): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null)
-  const [device, setDevice] = useState<PreviewDevice>()
+  const [controls, setControls] = useState<DeviceControls>()
   const query = new URLSearchParams(location.search)
   query.set("device", deviceName)
 
   useEffect(() => {
     const timerId = setInterval(
-      () => setDevice(frameRef.current?.contentWindow?.previewDevice),
+      () => setControls(frameRef.current?.contentWindow?.previewControls),
       POLL_INTERVAL_MS,
     )
     return () => clearInterval(timerId)
   }, [])
-
-  function relaunchApp(): void {
-    setDevice(undefined)
-    frameRef.current?.contentWindow?.location.reload()
-  }
 
   return (
     <>
       <iframe ref={frameRef} title={`Phone ${deviceName}`} src={`?${query}`} />
       <aside>
         <h1>Phone {deviceName}</h1>
-        {device && <DevicePanel device={device} onRelaunch={relaunchApp} />}
+        {controls && <DevicePanel key={controls.launchedAtMs} {...controls} />}
       </aside>
     </>
   )

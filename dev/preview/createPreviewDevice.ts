@@ -36,7 +36,7 @@ export interface PreviewDevice {
 
 declare global {
   interface Window {
-    /** Lets the workbench and the browser tests operate the phone's stand-ins. */
+    /** Lets the browser tests operate the phone's stand-ins. */
     previewDevice?: PreviewDevice
   }
 }

@@ -6,11 +6,36 @@ import { createSampleVault } from "../samples/createSampleVault"
 import { DECOY_PIN, REAL_PIN } from "../testPins"
 import type { PreviewDevice } from "./createPreviewDevice"
 
-/** What the panel's buttons do, by label. */
-export function createDeviceActions(
-  device: PreviewDevice,
-  relaunchApp: () => void,
-): Record<string, () => unknown> {
+export interface DeviceControls {
+  device: PreviewDevice
+  launchedAtMs: number
+  /** What the panel's buttons do, by label. */
+  actions: Record<string, () => unknown>
+  /** What the panel's checkboxes do, by label. All start unchecked. */
+  switches: Record<string, (isOn: boolean) => unknown>
+}
+
+declare global {
+  interface Window {
+    previewControls?: DeviceControls
+  }
+}
+
+/** Call it in the phone's own frame: libsodium rejects another frame's byte arrays. */
+export function createDeviceControls(device: PreviewDevice): DeviceControls {
+  return {
+    device,
+    launchedAtMs: Date.now(),
+    actions: createDeviceActions(device),
+    switches: createDeviceSwitches(device),
+  }
+}
+
+function relaunchApp(): void {
+  location.reload()
+}
+
+function createDeviceActions(device: PreviewDevice): DeviceControls["actions"] {
   const { services, promptHandler } = device
 
   async function addOwnFiles(): Promise<void> {
@@ -45,11 +70,7 @@ export function createDeviceActions(
   }
 }
 
-/** What the panel's checkboxes do, by label. All start unchecked. */
-export function createDeviceSwitches({
-  services,
-  system,
-}: PreviewDevice): Record<string, (isOn: boolean) => unknown> {
+function createDeviceSwitches({ services, system }: PreviewDevice): DeviceControls["switches"] {
   const denyPermission = (name: PermissionName) => (isDenied: boolean) =>
     isDenied ? system.deniedPermissions.add(name) : system.deniedPermissions.delete(name)
 

@@ -1,5 +1,6 @@
 import { setDecoyPin } from "@/core/auth/pinSettings"
 import { importContact } from "@/core/contacts/importContact"
+import { deleteSystemEntry } from "@/core/contacts/systemEntry"
 import type { VaultContext } from "@/core/session/context"
 import { Session } from "@/core/session/Session"
 import { createAlbum } from "@/core/vault/albumCommands"
@@ -25,9 +26,7 @@ export async function createSampleVault(services: SampleServices): Promise<void>
 
   const vault = result.value
   await addSampleAlbums(vault, services.gallery)
-  for (const { id } of services.addressBook.getContacts().slice(0, CONTACT_COUNT)) {
-    await importContact(vault, id)
-  }
+  await importSampleContacts(vault, services.addressBook)
   await setDecoyPin(vault, DECOY_PIN)
   await session.stop()
 }
@@ -38,5 +37,15 @@ async function addSampleAlbums(vault: VaultContext, gallery: FakeGallery): Promi
     const assets = gallery.getAssets().slice(0, itemCount)
     await importMedia(vault, await createAlbum(vault, name), assets.map(createAssetSource))
     await gallery.removeAssets(assets.map(({ id }) => id))
+  }
+}
+
+async function importSampleContacts(
+  vault: VaultContext,
+  addressBook: FakeAddressBook,
+): Promise<void> {
+  for (const { id } of addressBook.getContacts().slice(0, CONTACT_COUNT)) {
+    const result = await importContact(vault, id)
+    if (result.status === "imported") await deleteSystemEntry(vault, result.contactId)
   }
 }
