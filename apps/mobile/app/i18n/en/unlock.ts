@@ -55,7 +55,7 @@ export const unlock = {
     message:
       "Your PIN is right, but the vault can’t be read. Erasing it can’t be undone, and leaves an empty vault with the same PIN. If you have a backup, you can then restore it in Settings.",
     erase: "Erase this vault",
-    erased: "Erased. Enter your PIN to start again.",
+    erased: "Erased. Your PIN now opens an empty vault.",
   },
   keysMissing: {
     title: "This vault’s keys are missing",

@@ -8,7 +8,6 @@ import { CorruptVaultError } from "@/core/session/corruptVault"
 import { useAction } from "@/hooks/useAction"
 import { useScreenAutoLock } from "@/hooks/useScreenAutoLock"
 import { useSession } from "@/hooks/useSession"
-import { useToast } from "@/hooks/useToast"
 import type { RouteProps } from "@/navigators/stack"
 
 import { useBiometricKey } from "./useBiometricKey"
@@ -16,10 +15,11 @@ import { useBiometricKey } from "./useBiometricKey"
 export function LockScreen({ navigation }: RouteProps<"Lock">): ReactElement {
   const { t } = useTranslation()
   const session = useSession()
-  const showToast = useToast()
   const [corruption, setCorruption] = useState<CorruptVaultError | null>(null)
+  const [isErased, setIsErased] = useState(false)
   const cancelUnlock = useCallback(() => {
     setCorruption(null)
+    setIsErased(false)
     if (navigation.canGoBack()) navigation.popToTop()
   }, [navigation])
   const { extraKey, message } = useBiometricKey(useScreenAutoLock(cancelUnlock))
@@ -28,7 +28,7 @@ export function LockScreen({ navigation }: RouteProps<"Lock">): ReactElement {
     setCorruption(null)
     if (!corruption || !isConfirmed) return
     await session.resetCorruptVault(corruption)
-    showToast({ message: t("unlock.corruptVault.erased") })
+    setIsErased(true)
   })
 
   async function submitPin(pin: string): Promise<string | null> {
@@ -48,7 +48,7 @@ export function LockScreen({ navigation }: RouteProps<"Lock">): ReactElement {
     <>
       <PinEntry
         title={t("unlock.pin.enter")}
-        message={message}
+        message={message ?? (isErased ? t("unlock.corruptVault.erased") : undefined)}
         submitLabel={t("unlock.unlock")}
         extraKey={extraKey}
         onSubmit={submitPin}
