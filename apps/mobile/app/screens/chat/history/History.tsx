@@ -49,7 +49,7 @@ export const History = memo(function History({
         initialSequence={loaded.range.anchor}
         highlightedSequence={scroll.highlightedSequence}
         followsNewMessages={!loaded.hasNewer}
-        onEdgeReached={history.loadPage}
+        onEdgeReached={(direction) => history.loadPage(direction, scroll.isAtLatest)}
         onAtEndChange={scroll.setIsAtEnd}
       />
       {!scroll.isAtLatest && (

@@ -1,5 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list"
 import { type RefObject, useEffect, useState } from "react"
+import { Keyboard } from "react-native"
 
 import { useAction } from "@/hooks/useAction"
 import { useVault } from "@/hooks/useVault"
@@ -39,7 +40,7 @@ export function useHistoryScroll({
   const vault = useVault()
   const [isAtEnd, setIsAtEnd] = useState(true)
   const [highlightedSequence, setHighlightedSequence] = useState<number | null>(null)
-  const { hasNewer, jumpCount } = history.loaded ?? {}
+  const { hasNewer, jumpCount, range, followsLatest } = history.loaded ?? {}
   const isAtLatest = isAtEnd && hasNewer === false
 
   // `jumpCount` restarts the timeout once the highlighted message has loaded.
@@ -47,6 +48,11 @@ export function useHistoryScroll({
     if (highlightedSequence === null) return undefined
     return vault.services.clock.scheduleTimeout(() => setHighlightedSequence(null), HIGHLIGHT_MS)
   }, [highlightedSequence, jumpCount, vault])
+
+  // FlashList's offset correction for dropped rows can cancel its own scroll to the end.
+  useEffect(() => {
+    if (followsLatest) listRef.current?.scrollToEnd({ animated: true })
+  }, [followsLatest, listRef, range])
 
   const { run: scrollToLatest } = useAction(async () => {
     // At the end, the list follows new messages by itself.
@@ -62,6 +68,8 @@ export function useHistoryScroll({
     const index = items.findIndex((item) => item.type === "message" && item.sequence === sequence)
     const visible = listRef.current?.computeVisibleIndices()
     const isFullyVisible = visible && index > visible.startIndex && index < visible.endIndex
+    // An open keyboard moves the top of the list out of view.
+    Keyboard.dismiss()
     setHighlightedSequence(sequence)
     // From the end of the list, FlashList's own scroll to the bottom would undo `scrollToIndex`.
     if (!isFullyVisible) history.jumpToAnchor(sequence)
