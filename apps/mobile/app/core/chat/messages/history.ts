@@ -8,8 +8,8 @@ import type { Message, MessageKey, MessagePreview, Reaction } from "../types"
 
 const DEFAULT_PAGE_SIZE = 50
 
-/** Each value is a `Message.sequence`. Only `around` includes that message. */
-export type HistoryCursor = { before: number } | { after: number } | { around: number }
+/** Each value is a `Message.sequence`, which the page excludes. */
+export type HistoryCursor = { before: number } | { after: number }
 
 export interface HistoryPage {
   /** Oldest first. */
@@ -65,9 +65,7 @@ function getPageBounds(
     const boundary = cursor?.before ?? Number.MAX_SAFE_INTEGER
     return { boundary, olderCount: pageSize, newerCount: 0 }
   }
-  if ("after" in cursor) return { boundary: cursor.after + 1, olderCount: 0, newerCount: pageSize }
-  const olderCount = Math.floor(pageSize / 2)
-  return { boundary: cursor.around, olderCount, newerCount: pageSize - olderCount }
+  return { boundary: cursor.after + 1, olderCount: 0, newerCount: pageSize }
 }
 
 async function resolveMessages(
