@@ -56,7 +56,7 @@ describe("Recording a voice note", () => {
   it("says why it stopped at 5 minutes", async () => {
     await recordByTap(5 * MINUTE_MS)
 
-    expect(await screen.findByText("5-minute limit")).toBeOnTheScreen()
+    expect(await screen.findByText("Time limit")).toBeOnTheScreen()
   })
 
   it("ends with no microphone or file when the vault locks", async () => {
@@ -96,7 +96,7 @@ describe("Recording a voice note", () => {
 
     await pressButton(buttonName)
 
-    await screen.findByText("Ready to send", { includeHiddenElements: true })
+    await screen.findByText("Ready", { includeHiddenElements: true })
     expect(pair.bob.services.audio.isMicrophoneActive).toBe(false)
   })
 
