@@ -15,8 +15,17 @@ import {
   submitSendPreview,
   waitForRecordedTime,
 } from "../browser/support/attachmentFlows"
-import { test } from "../browser/support/BrowserDevice"
+import { type BrowserDevice, test } from "../browser/support/BrowserDevice"
 import { openChatPair } from "../browser/support/chatFlows"
+
+const MEDIA_URL_PATTERN = "**/media/*"
+
+/** Sends a photo, a view-once photo and a voice note. */
+async function sendEachBubbleType(device: BrowserDevice): Promise<void> {
+  await sendFromGallery(device, LANDSCAPE_PHOTO)
+  await sendFromGallery(device, PORTRAIT_PHOTO, { isViewOnce: true })
+  await sendVoiceNote(device)
+}
 
 test("photos and videos", async ({ openDevice }) => {
   const { mira, jonas } = await openChatPair(openDevice)
@@ -101,6 +110,26 @@ test("voice notes", async ({ openDevice }) => {
   await captureState(jonas, "attachments/voice-denied")
 })
 
+test("stopped recordings", async ({ openDevice }) => {
+  const { mira } = await openChatPair(openDevice)
+  await mira.pressButton("Record voice note")
+  await waitForRecordedTime(mira, 2)
+  await mira.pressButton("Contact details")
+  await mira.pressButton("Back")
+  await captureState(mira, "attachments/voice-stopped")
+  await mira.pressButton("Discard voice note")
+
+  await mira.pressButton("Record voice note")
+  await waitForRecordedTime(mira, 1)
+  await mira.runOnDevice(({ services }) => {
+    services.clock.getElapsedRealtimeMs = () => Date.now() + 5 * 60_000
+  })
+  await expect(mira.getText("Time limit")).toBeVisible()
+  await captureState(mira, "attachments/voice-limit")
+  await mira.pressButton("Back")
+  await captureState(mira, "attachments/voice-leave")
+})
+
 test("transfers", async ({ openDevice }) => {
   const { mira, jonas } = await openChatPair(openDevice)
   await mira.runOnDevice(({ services }) => {
@@ -113,12 +142,37 @@ test("transfers", async ({ openDevice }) => {
     }
   })
   await jonas.runOnDevice(({ services }) => (services.fileSystem.availableBytes = 50_000_000))
-  await sendFromGallery(mira, LANDSCAPE_PHOTO)
-  await sendFromGallery(mira, PORTRAIT_PHOTO, { isViewOnce: true })
-  await sendVoiceNote(mira)
+  await sendEachBubbleType(mira)
   await captureState(mira, "attachments/transfer-uploading")
 
   await mira.runOnDevice(({ services }) => services.network.setOnline(true))
   await expect(jonas.getText("Not enough space")).toHaveCount(3)
   await captureState(jonas, "attachments/transfer-no-space")
+})
+
+test("paused downloads", async ({ openDevice }) => {
+  const { mira, jonas } = await openChatPair(openDevice)
+  await jonas.page.route(MEDIA_URL_PATTERN, (route) => route.abort())
+  await sendEachBubbleType(mira)
+  await expect(jonas.getButton("Pause download")).toHaveCount(2)
+
+  await jonas.getButton("Pause download").first().click()
+  await jonas.pressButton("Pause download")
+  await jonas.pressButton(/^View once/)
+  await expect(jonas.getText(/^Paused/)).toHaveCount(3)
+  await captureState(jonas, "attachments/transfer-paused")
+})
+
+test("failed transfers", async ({ openDevice }) => {
+  const { mira, jonas } = await openChatPair(openDevice)
+  await jonas.page.route(MEDIA_URL_PATTERN, (route) =>
+    route.fulfill({ status: 400, json: { code: "invalidRequest", message: "", retryable: false } }),
+  )
+  await sendEachBubbleType(mira)
+  await expect(jonas.getText("Download failed")).toHaveCount(3)
+  await captureState(jonas, "attachments/transfer-download-failed")
+
+  await sendEachBubbleType(jonas)
+  await expect(jonas.getText("Not sent")).toHaveCount(3)
+  await captureState(jonas, "attachments/transfer-upload-failed")
 })
