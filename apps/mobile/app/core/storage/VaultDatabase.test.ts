@@ -25,6 +25,16 @@ describe("openDatabase", () => {
     )
   })
 
+  it.each([
+    ["syncs every commit", "synchronous", 2],
+    ["overwrites deleted rows", "secure_delete", 1],
+    ["enforces foreign keys", "foreign_keys", 1],
+  ])("%s", async (_title, pragmaName, expectedValue) => {
+    const { database } = await createDatabaseFixture()
+
+    expect(await database.queries.all(sql.raw(`PRAGMA ${pragmaName}`))).toEqual([[expectedValue]])
+  })
+
   it("refuses another master key", async () => {
     const { services, directory, database } = await createDatabaseFixture()
     await database.close()
