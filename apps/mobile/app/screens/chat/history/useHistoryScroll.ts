@@ -11,6 +11,8 @@ import { getLatestAnchor } from "./historyRange"
 import type { PagedHistory } from "./useHistory"
 
 const HIGHLIGHT_MS = 2000
+/** FlashList ignores scroll events for 100 ms after it corrects its offset. */
+const OFFSET_CORRECTION_MS = 200
 
 interface HistoryScrollParams {
   contactId: string
@@ -51,8 +53,10 @@ export function useHistoryScroll({
 
   // FlashList's offset correction for dropped rows can cancel its own scroll to the end.
   useEffect(() => {
-    if (followsLatest) listRef.current?.scrollToEnd({ animated: true })
-  }, [followsLatest, listRef, range])
+    if (!followsLatest) return undefined
+    const scrollToEnd = (): void => listRef.current?.scrollToEnd({ animated: false })
+    return vault.services.clock.scheduleTimeout(scrollToEnd, OFFSET_CORRECTION_MS)
+  }, [followsLatest, listRef, range, vault])
 
   const { run: scrollToLatest } = useAction(async () => {
     // At the end, the list follows new messages by itself.
