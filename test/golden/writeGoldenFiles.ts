@@ -16,11 +16,11 @@ import { addHiddenContact } from "../support/contacts/contactFixtures"
 import { addAlbumWithItems } from "../support/vault/mediaFixtures"
 
 async function createFilledDevice() {
-  const { albumName, fileName, photo, messageText, note } = GOLDEN_CONTENT
+  const { albumName, contactName, fileName, photo, messageText, note } = GOLDEN_CONTENT
   const pair = await createChatPair()
   const { alice: owner, bob: peer } = pair
   await addAlbumWithItems(owner, albumName, [{ fileName, bytes: photo }])
-  await addHiddenContact(owner, { photo })
+  await addHiddenContact(owner, { givenName: contactName, photo })
   await peer.sendText(messageText)
   await peer.sendAttachment({}, photo)
   await waitUntilSettled(pair)
