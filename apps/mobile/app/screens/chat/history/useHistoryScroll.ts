@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list"
-import { type RefObject, useEffect, useState } from "react"
+import { type RefObject, useEffect, useEffectEvent, useState } from "react"
 import { Keyboard } from "react-native"
 
 import { useAction } from "@/hooks/useAction"
@@ -13,6 +13,7 @@ import type { PagedHistory } from "./useHistory"
 const HIGHLIGHT_MS = 2000
 /** FlashList ignores scroll events for 100 ms after it corrects its offset. */
 const OFFSET_CORRECTION_MS = 200
+const SCROLL_ANIMATION_MS = 500
 
 interface HistoryScrollParams {
   contactId: string
@@ -57,6 +58,16 @@ export function useHistoryScroll({
     const scrollToEnd = (): void => listRef.current?.scrollToEnd({ animated: false })
     return vault.services.clock.scheduleTimeout(scrollToEnd, OFFSET_CORRECTION_MS)
   }, [followsLatest, listRef, range, vault])
+
+  // After such a correction, FlashList's scroll to a new message can also end a row short.
+  const latestSequence = items.at(-1)?.sequence
+  const completeScroll = useEffectEvent(() => {
+    if (isAtLatest) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
+  })
+  useEffect(
+    () => vault.services.clock.scheduleTimeout(() => completeScroll(), SCROLL_ANIMATION_MS),
+    [latestSequence, vault],
+  )
 
   const { run: scrollToLatest } = useAction(async () => {
     // At the end, the list follows new messages by itself.
