@@ -65,7 +65,7 @@ function SheetLayer(props: SheetProps): ReactElement {
           />
         )}
       </Animated.View>
-      {/* An entering view ignores layout changes, so this one fills the screen and never has any. */}
+      {/* An entering view ignores layout changes, so this one fills the screen and has none. */}
       <Animated.View
         entering={SlideInDown.springify(TRANSITION_MS).dampingRatio(1)}
         exiting={SlideOutDown.duration(TRANSITION_MS)}
